@@ -1,0 +1,43 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^lucide-react-native/icons/(.*)$':
+    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
+};
+const roots = ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'];
+
+/** Returns a project that runs the `*.test.tsx` files against the React Native of `platform`. */
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['**/*.test.tsx'],
+    moduleNameMapper,
+    roots,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.tsx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: [['inline-import', { extensions: ['.sql'] }]],
+          },
+        ],
+      },
+      moduleNameMapper,
+      roots,
+    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};
