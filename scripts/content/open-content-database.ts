@@ -1,0 +1,14 @@
+import { readFile } from 'node:fs/promises';
+
+import initSqlJs from 'sql.js';
+
+import { type ContentDatabase, createContentDatabase } from '@/content/content-database';
+
+import { createSqlJsConnection } from '../sqlite/sql-js-connection';
+import { DATABASE_PATH } from './content-paths';
+
+/** Opens an in-memory copy of the database that `npm run content` built. */
+export async function openContentDatabase(): Promise<ContentDatabase> {
+  const [sqlJs, bytes] = await Promise.all([initSqlJs(), readFile(DATABASE_PATH)]);
+  return createContentDatabase(createSqlJsConnection(new sqlJs.Database(bytes)));
+}

@@ -1,0 +1,73 @@
+import type { ContentDatabase } from '@/content/content-database';
+import { hanGlyphs } from '@/content/schema';
+import { EM_UNITS, HAN_EM_PER_CELL, type Outline } from '@/sheet/glyph';
+import { FONT_FAMILIES, type FontFamily } from '@/sheet/layout';
+
+import { FONT_PATHS, readFontGlyphs } from '../glyphs/fonts';
+import { orientClockwise } from '../glyphs/orient-clockwise';
+import {
+  createOutline,
+  getGlyphSegments,
+  parseSvgPath,
+  transformSegments,
+} from '../glyphs/path-segments';
+import { insertRows } from '../insert-rows';
+import { listCoveredCharacters } from '../sources/list-covered-characters';
+import { readStrokeSources, SOURCE_BASELINE_Y } from '../sources/read-stroke-sources';
+
+type HanGlyphRow = typeof hanGlyphs.$inferInsert;
+
+interface HanFont {
+  fontPath: string;
+  /** Height of the visual centre above the baseline, in em units. */
+  centreY: number;
+  /** Side of the font's em as a fraction of a cell, chosen so that the fonts look equally large. */
+  emPerCell: number;
+}
+
+/** The `kai` font supplies only the characters that have no stroke data. */
+const HAN_FONTS: Record<FontFamily, HanFont> = {
+  kai: { fontPath: FONT_PATHS.wenKai, centreY: 364, emPerCell: 0.78 },
+  song: { fontPath: FONT_PATHS.notoSerif, centreY: 388, emPerCell: 0.76 },
+  hei: { fontPath: FONT_PATHS.notoSans, centreY: 388, emPerCell: 0.76 },
+  hand: { fontPath: FONT_PATHS.maShanZheng, centreY: 360, emPerCell: 0.86 },
+};
+
+const PUNCTUATION = [...'，。、；：？！“”‘’（）《》〈〉【】〔〕「」『』…—–～·．／－＿［］｛｝'];
+const EM_CENTRE = EM_UNITS / 2;
+
+function createStrokeOutline(svgPath: string): Outline {
+  const contour = transformSegments(parseSvgPath(svgPath), ([x, y]) => [x, SOURCE_BASELINE_Y - y]);
+  return createOutline(orientClockwise(contour));
+}
+
+function createFontRows(fontFamily: FontFamily, characters: readonly string[]): HanGlyphRow[] {
+  const { fontPath, centreY, emPerCell } = HAN_FONTS[fontFamily];
+  const scale = emPerCell / HAN_EM_PER_CELL;
+  return [...readFontGlyphs(fontPath, characters)].map(([character, { glyph, unitScale }]) => {
+    const segments = transformSegments(getGlyphSegments(glyph), ([x, y]) => [
+      EM_CENTRE + (x - glyph.advanceWidth / 2) * unitScale * scale,
+      EM_CENTRE - (y * unitScale - centreY) * scale,
+    ]);
+    return { fontFamily, character, hasStrokeOrder: false, outlines: [createOutline(segments)] };
+  });
+}
+
+export async function insertHanGlyphs(database: ContentDatabase): Promise<void> {
+  const strokeSources = readStrokeSources();
+  const strokeRows = [...strokeSources].map(([character, { paths }]): HanGlyphRow => ({
+    fontFamily: 'kai',
+    character,
+    hasStrokeOrder: true,
+    outlines: paths.map(createStrokeOutline),
+  }));
+  await insertRows(database, hanGlyphs, strokeRows);
+
+  const characters = [...listCoveredCharacters(), ...PUNCTUATION];
+  for (const fontFamily of FONT_FAMILIES) {
+    const fontCharacters = characters.filter(
+      (character) => fontFamily !== 'kai' || !strokeSources.has(character),
+    );
+    await insertRows(database, hanGlyphs, createFontRows(fontFamily, fontCharacters));
+  }
+}
