@@ -1,0 +1,20 @@
+import { noop } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { Linking } from 'react-native';
+
+import type { HapticEvent, System } from '@/services/services';
+
+const HAPTIC_PLAYERS: Record<HapticEvent, () => Promise<void>> = {
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+  selection: () => selectionAsync(),
+};
+
+export const system: System = {
+  openSettings: () => Linking.openSettings(),
+  playHaptic(event) {
+    HAPTIC_PLAYERS[event]().catch(noop);
+  },
+  createUuid: () => randomUUID(),
+};
