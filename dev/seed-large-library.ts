@@ -1,0 +1,95 @@
+import { subDays, subHours } from 'date-fns';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk, range, uniq } from 'es-toolkit';
+
+import { toCalendarDay } from '@/calendar/calendar-day';
+import type { CheckIn } from '@/storage/check-ins';
+import { checkIns, layouts, sheets, traceAttempts } from '@/storage/schema';
+import { buildSheetRows, type SheetRows } from '@/storage/sheets/save-sheet';
+import type { TraceAttempt } from '@/storage/trace-attempts';
+import type { Session, UserDatabase } from '@/storage/user-database';
+
+import { SAMPLE_SHEETS } from './sample-sheets';
+
+const SHEET_COUNT = 2000;
+const CHECK_IN_COUNT = 1826;
+const ATTEMPT_COUNT = 20_000;
+const SHEET_INTERVAL_HOURS = 21;
+const ATTEMPT_INTERVAL_HOURS = 2;
+const ROWS_PER_STATEMENT = 1000;
+const NOTES = ['', '今天写得很认真', '横画还不够平', '', 'Two pages before dinner'];
+
+/**
+ * Writes 2,000 sheets, a check-in on each day of the 5 years before `now`, and 20,000 trace
+ * attempts. The ids are fixed, so a second call adds no sheet or attempt.
+ */
+export function seedLargeLibrary(userDatabase: UserDatabase, now: Date): Promise<void> {
+  const sheetRows = range(SHEET_COUNT).map((index) => buildSheet(index, now));
+  return userDatabase.write(async (session) => {
+    await insertRows(
+      session,
+      layouts,
+      sheetRows.map((rows) => rows.layoutRow),
+    );
+    await insertRows(
+      session,
+      sheets,
+      sheetRows.map((rows) => rows.sheetRow),
+    );
+    await insertRows(session, checkIns, buildCheckIns(now));
+    await insertRows(session, traceAttempts, buildAttempts(now));
+  });
+}
+
+function buildSheet(index: number, now: Date): SheetRows {
+  const sample = getCyclicElement(SAMPLE_SHEETS, index);
+  const copyNumber = Math.floor(index / SAMPLE_SHEETS.length) + 1;
+  const draft = { ...sample, id: getSheetId(index), title: `${sample.title} ${copyNumber}` };
+  return buildSheetRows(draft, subHours(now, index * SHEET_INTERVAL_HOURS), 1);
+}
+
+function buildCheckIns(now: Date): CheckIn[] {
+  return range(CHECK_IN_COUNT).map((index) => ({
+    date: toCalendarDay(subDays(now, index + 1)),
+    note: getCyclicElement(NOTES, index),
+    sheetId: index % 3 === 2 ? null : getSheetId(index),
+  }));
+}
+
+function buildAttempts(now: Date): TraceAttempt[] {
+  const text = SAMPLE_SHEETS.map(({ content }) => (content.kind === 'han' ? content.text : ''));
+  const characters = uniq(text.join('').match(/\p{Script=Han}/gu) ?? []);
+  return range(ATTEMPT_COUNT).map((index) => {
+    // Stroke counts are synthetic, and constant per character.
+    const strokesTotal = 4 + ((index % characters.length) % 9);
+    const incorrectStrokeCount = Math.max(0, (index % 7) - 3);
+    return {
+      id: `seed-attempt-${index}`,
+      character: getCyclicElement(characters, index),
+      strokesTotal,
+      strokesCorrect: strokesTotal - incorrectStrokeCount,
+      misses: incorrectStrokeCount * (1 + (index % 2)),
+      createdAt: subHours(now, index * ATTEMPT_INTERVAL_HOURS),
+    };
+  });
+}
+
+async function insertRows<Table extends SQLiteTable>(
+  session: Session,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
+    await session.insert(table).values(batch).onConflictDoNothing();
+  }
+}
+
+function getSheetId(index: number): string {
+  return `seed-sheet-${index}`;
+}
+
+function getCyclicElement<Element>(elements: readonly Element[], index: number): Element {
+  const element = elements[index % elements.length];
+  if (element === undefined) throw new RangeError('elements must not be empty');
+  return element;
+}

@@ -1,0 +1,85 @@
+import { eq, max } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import type { SheetDraft } from '@/sheet/sheet';
+import { layoutSchema, sheetContentSchema } from '@/sheet/sheet-schema';
+
+import { layouts, sheets } from '../schema';
+import type { UserDatabase } from '../user-database';
+import { getSheet, type SheetResult } from './get-sheet';
+import { buildSearchText } from './search-text';
+
+export interface SheetRows {
+  layoutRow: typeof layouts.$inferInsert;
+  sheetRow: typeof sheets.$inferInsert;
+}
+
+/** Inserts `draft`, or replaces the sheet with its id and keeps that sheet's `createdAt`. */
+export function saveSheet(database: UserDatabase, draft: SheetDraft, now: Date): Promise<void> {
+  return saveSheets(database, [draft], now);
+}
+
+/** Saves all of `drafts` or none. Listings show them in the given order. */
+export function saveSheets(
+  database: UserDatabase,
+  drafts: readonly SheetDraft[],
+  now: Date,
+): Promise<void> {
+  return database.write(async (session) => {
+    const latest = await session
+      .select({ saveSequence: max(sheets.saveSequence) })
+      .from(sheets)
+      .where(eq(sheets.updatedAt, now))
+      .get();
+    const highestSequence = (latest?.saveSequence ?? 0) + drafts.length;
+
+    for (const [index, draft] of drafts.entries()) {
+      const { layoutRow, sheetRow } = buildSheetRows(draft, now, highestSequence - index);
+      await session
+        .insert(layouts)
+        .values(layoutRow)
+        .onConflictDoUpdate({ target: layouts.id, set: omit(layoutRow, ['id']) });
+      await session
+        .insert(sheets)
+        .values(sheetRow)
+        .onConflictDoUpdate({ target: sheets.id, set: omit(sheetRow, ['id', 'createdAt']) });
+    }
+  });
+}
+
+/** Saves a copy of sheet `id` and resolves to the copy, or to the reason that there is none. */
+export async function duplicateSheet(
+  database: UserDatabase,
+  id: string,
+  copy: Pick<SheetDraft, 'id' | 'title'>,
+  now: Date,
+): Promise<SheetResult> {
+  const original = await getSheet(database, id);
+  if (original.status !== 'found') return original;
+
+  const sheet = { ...original.sheet, ...copy, createdAt: now, updatedAt: now };
+  await saveSheet(database, sheet, now);
+  return { status: 'found', sheet };
+}
+
+/** Throws a `ZodError` if `draft` would be unreadable once stored. */
+export function buildSheetRows(draft: SheetDraft, now: Date, saveSequence: number): SheetRows {
+  const { id, title, sourceType, sourceRef } = draft;
+  const content = sheetContentSchema.parse(draft.content);
+  return {
+    // No two sheets share a layout, so the layout takes the id of its sheet.
+    layoutRow: { ...layoutSchema.parse(draft.layout), id },
+    sheetRow: {
+      id,
+      title,
+      sourceType,
+      sourceRef,
+      layoutId: id,
+      createdAt: now,
+      updatedAt: now,
+      saveSequence,
+      searchText: buildSearchText(title, content),
+      content: JSON.stringify(content),
+    },
+  };
+}
