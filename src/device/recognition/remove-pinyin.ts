@@ -29,19 +29,22 @@ function hasDiacritic(text: string): boolean {
   return /[a-zɑ]\p{M}/u.test(text.normalize('NFD'));
 }
 
-function isNumber(word: string): boolean {
-  return /^\d+$/.test(word);
+/** Numbers and capitals are the page's own text, as in 第3课 and 维生素A. */
+function isNumberOrAcronym(word: string): boolean {
+  return /^[\dA-Z]+$/.test(word);
+}
+
+function listCandidateWords(text: string): string[] {
+  return (text.match(WORD_PATTERN) ?? []).filter((word) => !isNumberOrAcronym(word));
 }
 
 function isPinyinWord(word: string): boolean {
-  // Capitals and numbers are the page's own text, as in 维生素A and 2024.
-  if (!/\p{Ll}/u.test(word)) return false;
   const baseLetters = word.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
   return hasDiacritic(word) || SYLLABLES_PATTERN.test(baseLetters);
 }
 
 function isMostlyPinyin(text: string): boolean {
-  const words = (text.match(WORD_PATTERN) ?? []).filter((word) => !isNumber(word));
+  const words = listCandidateWords(text);
   return words.filter(isPinyinWord).length > words.length / 2;
 }
 
@@ -69,15 +72,15 @@ function isAnnotationLine(line: FramedLine, hanLines: readonly FramedLine[]): bo
   return baseLines.length > 0 || hasDiacritic(line.text);
 }
 
-function keepNumbers(run: string): string {
-  return run.split(' ').filter(isNumber).join(' ');
+function keepNumbersAndAcronyms(run: string): string {
+  return run.split(' ').filter(isNumberOrAcronym).join(' ');
 }
 
 function removeInlinePinyin(text: string, isAnnotatedPage: boolean): string {
-  const syllableCount = (text.match(WORD_PATTERN) ?? []).filter(isPinyinWord).length;
+  const syllableCount = listCandidateWords(text).filter(isPinyinWord).length;
   if (!isAnnotatedPage && syllableCount < MIN_TONELESS_SYLLABLE_COUNT) return text;
   return text
-    .replace(WORD_RUN_PATTERN, (run) => (isMostlyPinyin(run) ? keepNumbers(run) : run))
+    .replace(WORD_RUN_PATTERN, (run) => (isMostlyPinyin(run) ? keepNumbersAndAcronyms(run) : run))
     .replace(EMPTY_BRACKETS_PATTERN, '');
 }
 
