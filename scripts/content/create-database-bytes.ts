@@ -9,6 +9,7 @@ import { insertClassicPieces } from './tables/insert-classic-pieces';
 import { insertHanGlyphs } from './tables/insert-han-glyphs';
 import { insertLatinGlyphs } from './tables/insert-latin-glyphs';
 import { insertLessons } from './tables/insert-lessons';
+import { insertPhrases, insertSimplifiedForms } from './tables/insert-phrases';
 import { insertVolumes } from './tables/insert-volumes';
 
 /** One builder per table of `src/content/schema.ts`. */
@@ -18,6 +19,8 @@ const TABLE_BUILDERS: readonly ((database: ContentDatabase) => Promise<void>)[] 
   insertClassicPieces,
   insertHanGlyphs,
   insertLatinGlyphs,
+  insertPhrases,
+  insertSimplifiedForms,
 ];
 
 /** Glyph rows are about 1 kB, so the default of 4 kB would leave more of each page unused. */

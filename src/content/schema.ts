@@ -126,3 +126,17 @@ export const licences = sqliteTable('licences', {
   notice: text('notice'),
   text: text('text').notNull(),
 });
+
+/** Words, clauses of verse and single characters, for the readings of typed text. */
+export const phrases = sqliteTable('phrases', {
+  text: text('text').primaryKey(),
+  /** One space-separated syllable per character of `text`. */
+  pinyin: text('pinyin').notNull(),
+  frequency: integer('frequency').notNull(),
+});
+
+/** Maps a traditional character to the form under which `phrases` stores it. */
+export const simplifiedForms = sqliteTable('simplified_forms', {
+  traditional: text('traditional').primaryKey(),
+  simplified: text('simplified').notNull(),
+});

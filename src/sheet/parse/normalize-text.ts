@@ -19,6 +19,14 @@ function normalizeGrapheme(grapheme: string): string {
     .normalize('NFKC');
 }
 
+/** Returns `text` with single spaces, and trimmed non-empty lines. */
+export function collapseWhitespace(text: string): string {
+  return text
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n\s*/g, '\n')
+    .trim();
+}
+
 /**
  * Returns the clean form of typed or pasted `text`: compatibility forms folded (full-width
  * punctuation becomes ASCII), no invisible characters, single spaces, and trimmed non-empty lines
@@ -28,11 +36,7 @@ export function normalizeText(text: string): string {
   const unifiedText = text
     .replace(LINE_BREAK, '\n')
     .replace(/([a-zａ-ｚ])[‘’ʼ´`′](?=[a-zａ-ｚ\u00C0-\u0251])/gi, "$1'");
-  return splitGraphemes(unifiedText)
-    .map(normalizeGrapheme)
-    .join('')
-    .normalize('NFC')
-    .replace(/[^\S\n]+/g, ' ')
-    .replace(/ ?\n\s*/g, '\n')
-    .trim();
+  return collapseWhitespace(
+    splitGraphemes(unifiedText).map(normalizeGrapheme).join('').normalize('NFC'),
+  );
 }

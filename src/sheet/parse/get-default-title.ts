@@ -1,0 +1,34 @@
+import { listHanCharacters } from '@/pinyin/han-characters';
+
+import type { TextContent } from './parse-text';
+
+const MAX_HAN_TITLE_LENGTH = 10;
+const MAX_LATIN_TITLE_LENGTH = 24;
+
+function getHanTitle(text: string): string {
+  const [firstClause = ''] = text
+    .split(/[，。；：？！\n]/)
+    .filter((clause) => listHanCharacters(clause).length > 1);
+  const characters = listHanCharacters(firstClause || text);
+  const title = characters.slice(0, MAX_HAN_TITLE_LENGTH).join('');
+  return characters.length > MAX_HAN_TITLE_LENGTH ? `${title}…` : title;
+}
+
+function getLatinTitle(text: string): string {
+  if (text.length <= MAX_LATIN_TITLE_LENGTH) return text;
+  return `${text.slice(0, MAX_LATIN_TITLE_LENGTH + 1).replace(/,? \S*$|.$/, '')}…`;
+}
+
+/** Returns the opening of `content` as a title: its first clause, or its first few items. */
+export function getDefaultTitle(content: TextContent): string {
+  switch (content.kind) {
+    case 'han':
+      return getHanTitle(content.text);
+    case 'pinyin':
+      return getLatinTitle(content.syllables.join(' '));
+    case 'english':
+      return getLatinTitle(content.lines.join(' '));
+    case 'numbers':
+      return getLatinTitle(content.lines.map((line) => line.replace(/[ =]/g, '')).join(', '));
+  }
+}
