@@ -1,3 +1,4 @@
+import { splitSyllables } from '@/pinyin/syllables';
 import { DEFAULT_LAYOUT } from '@/sheet/layout';
 import type { SheetDraft } from '@/sheet/sheet';
 import type { AnnotatedText, HanContent } from '@/sheet/sheet-content';
@@ -5,7 +6,7 @@ import type { AnnotatedText, HanContent } from '@/sheet/sheet-content';
 import poems from '../content/classics/tang.json';
 import volume from '../content/textbook/grade-2-semester-1.json';
 
-export type SampleSheet = Omit<SheetDraft, 'id'>;
+type SampleSheet = Omit<SheetDraft, 'id'>;
 
 const PASSAGE_LAYOUT = {
   ...DEFAULT_LAYOUT,
@@ -19,12 +20,12 @@ function buildContent(text: AnnotatedText, overrides: Partial<HanContent> = {}):
   return { kind: 'han', ...text, words: [], isVerse: false, attribution: null, ...overrides };
 }
 
-function annotateText(text: string, pinyin: string): AnnotatedText {
-  return { text, readings: pinyin.split(' ') };
+function buildAnnotatedText(text: string, pinyin: string): AnnotatedText {
+  return { text, readings: splitSyllables(pinyin) };
 }
 
 function joinPoems(selection: typeof poems): AnnotatedText {
-  return annotateText(
+  return buildAnnotatedText(
     selection.flatMap((poem) => poem.lines).join('\n'),
     selection.flatMap((poem) => poem.pinyin).join(' '),
   );
@@ -38,10 +39,10 @@ const lessonSheets = volume.lessons
     sourceRef: lesson.id,
     layout: DEFAULT_LAYOUT,
     content: buildContent(
-      annotateText(Array.from(lesson.writeChars).join(' '), lesson.writePinyin),
+      buildAnnotatedText(Array.from(lesson.writeChars).join(' '), lesson.writePinyin),
       {
         words: lesson.words.map((word, index) =>
-          annotateText(word, lesson.wordPinyin[index] ?? ''),
+          buildAnnotatedText(word, lesson.wordPinyin[index] ?? ''),
         ),
       },
     ),
@@ -58,7 +59,7 @@ const poemSheets = poems.slice(0, 12).map((poem): SampleSheet => ({
   }),
 }));
 
-/** Sheets of every source type, from a few characters to about 1,000. */
+/** Sheets of every source type, from a few characters to about 850. */
 export const SAMPLE_SHEETS: readonly SampleSheet[] = [
   ...lessonSheets,
   ...poemSheets,

@@ -1,8 +1,10 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk, range, uniq } from 'es-toolkit';
 
 import { toCalendarDay } from '@/calendar/calendar-day';
+import { listHanCharacters } from '@/pinyin/han-characters';
 import type { CheckIn } from '@/storage/check-ins';
 import { checkIns, layouts, sheets, traceAttempts } from '@/storage/schema';
 import { buildSheetRows, type SheetRows } from '@/storage/sheets/save-sheet';
@@ -57,8 +59,8 @@ function buildCheckIns(now: Date): CheckIn[] {
 }
 
 function buildAttempts(now: Date): TraceAttempt[] {
-  const text = SAMPLE_SHEETS.map(({ content }) => (content.kind === 'han' ? content.text : ''));
-  const characters = uniq(text.join('').match(/\p{Script=Han}/gu) ?? []);
+  const texts = SAMPLE_SHEETS.map(({ content }) => (content.kind === 'han' ? content.text : ''));
+  const characters = uniq(listHanCharacters(texts.join('')));
   return range(ATTEMPT_COUNT).map((index) => {
     // Stroke counts are synthetic, and constant per character.
     const strokesTotal = 4 + ((index % characters.length) % 9);

@@ -1,4 +1,8 @@
-import { addDays, differenceInMilliseconds, lightFormat, parseISO, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
 /** A date without a time zone, as yyyy-MM-dd. Its string order is its chronological order. */
@@ -18,5 +22,6 @@ export function parseCalendarDay(day: CalendarDay): Date {
 
 /** Returns the time from `now` to the start of the next local day, which is always positive. */
 export function getDelayUntilMidnightMs(now: Date): number {
-  return differenceInMilliseconds(startOfDay(addDays(now, 1)), now);
+  // The inner `startOfDay` matters where the time of `now` does not exist on the next day.
+  return differenceInMilliseconds(startOfDay(addDays(startOfDay(now), 1)), now);
 }

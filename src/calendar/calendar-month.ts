@@ -1,5 +1,8 @@
-import { addMonths, getDaysInMonth, getISODay, lightFormat } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek } from 'date-fns/constants';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
 import { chunk, range } from 'es-toolkit';
 
 import { type CalendarDay, parseCalendarDay } from './calendar-day';
