@@ -1,8 +1,8 @@
+import { COMMAND_POINT_COUNTS } from '@/sheet/geometry/outline';
 import { PathCommand, type Outline } from '@/sheet/glyph';
 
 /** Indexed by `PathCommand`. */
 const RELATIVE_COMMANDS = ['m', 'l', 'q', 'c', 'z'];
-const POINT_COUNTS = [1, 1, 2, 3, 0];
 /** Length of the `move` command that starts every outline. */
 const FIRST_COMMAND_LENGTH = 3;
 
@@ -21,7 +21,7 @@ function formatRelativePath(outline: Outline): string {
     const originX = x;
     const originY = y;
     path += RELATIVE_COMMANDS[command];
-    for (let pointIndex = 0; pointIndex < (POINT_COUNTS[command] ?? 0); pointIndex++) {
+    for (let pointIndex = 0; pointIndex < (COMMAND_POINT_COUNTS[command] ?? 0); pointIndex++) {
       x = outline[index++] ?? 0;
       y = outline[index++] ?? 0;
       path += `${pointIndex === 0 ? '' : ' '}${x - originX} ${y - originY}`;

@@ -1,0 +1,56 @@
+import { memoize } from 'es-toolkit';
+
+import { PathCommand, type Outline } from '../glyph';
+import type { Shape } from '../page/page';
+
+/** The coordinates x0, y0, x1, y1, … of connected line segments. */
+export type Polyline = readonly number[];
+
+export interface Bounds {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+/** The number of points that follow each command, indexed by `PathCommand`. */
+export const COMMAND_POINT_COUNTS: readonly number[] = [1, 1, 2, 3, 0];
+
+function listPolylineCommands(polyline: Polyline): number[] {
+  return polyline.flatMap((coordinate, index) => {
+    if (index % 2 === 1) return [Math.round(coordinate)];
+    return [index === 0 ? PathCommand.move : PathCommand.line, Math.round(coordinate)];
+  });
+}
+
+/** Equal `polylines` give the identical outline, which the renderers then convert only once. */
+export const createLineOutline = memoize(
+  (polylines: readonly Polyline[]): Outline => polylines.flatMap(listPolylineCommands),
+  { getCacheKey: (polylines) => polylines.join(';') },
+);
+
+export function createShape(outline: Outline, offsetX = 0, offsetY = 0): Shape {
+  return { outline, offsetX: Math.round(offsetX), offsetY: Math.round(offsetY) };
+}
+
+/** Returns the bounds of the end points and control points of `outlines`. */
+export function getOutlineBounds(outlines: readonly Outline[]): Bounds {
+  const xs: number[] = [];
+  const ys: number[] = [];
+  for (const outline of outlines) {
+    let index = 0;
+    while (index < outline.length) {
+      const pointCount = COMMAND_POINT_COUNTS[outline[index++] ?? PathCommand.close] ?? 0;
+      for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
+        xs.push(outline[index++] ?? 0);
+        ys.push(outline[index++] ?? 0);
+      }
+    }
+  }
+  return {
+    minX: Math.min(...xs),
+    minY: Math.min(...ys),
+    maxX: Math.max(...xs),
+    maxY: Math.max(...ys),
+  };
+}

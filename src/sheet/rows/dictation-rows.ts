@@ -1,0 +1,114 @@
+import { chunk, range } from 'es-toolkit';
+
+import type { LatinFaces } from '../glyph';
+import type { Layout } from '../layout';
+import { createGridMarks } from '../marks/grid-marks';
+import { MODEL_INK } from '../marks/ink';
+import { createPinyinMarks, createStripMarks, getStripHeightMm } from '../marks/strip-marks';
+import type { PageElement } from '../page/page-element';
+import { getMaxColumnCount } from '../page/page-frame';
+import type { HanContent } from '../sheet-content';
+import { joinErhua, listHanTokens, splitTokens } from './han-tokens';
+import { createCellBox, type Row, type RowPosition, type SheetRows } from './row';
+import { wrapWords } from './wrap-words';
+
+const ROW_GAP_MM = 4.5;
+const MIN_WORD_GAP_CELLS = 0.3;
+const COMMON_WORD_LENGTH = 2;
+
+interface Prompt {
+  syllable: string;
+  /** A character with no known reading cannot be asked for, so it is printed in its cell. */
+  givenCharacter?: string;
+}
+
+interface Dictation {
+  layout: Layout;
+  latinFaces: LatinFaces;
+  wordGapCells: number;
+}
+
+function listWords(content: HanContent): Prompt[][] {
+  const sources = content.words.length > 0 ? content.words : [content];
+  return sources
+    .flatMap((source) => splitTokens(listHanTokens(source), ({ kind }) => kind !== 'character'))
+    .map((word) =>
+      joinErhua(word).map(({ character, reading }, index) => ({
+        syllable: reading,
+        givenCharacter: word[index]?.reading === '' ? character : undefined,
+      })),
+    );
+}
+
+function composeWord(
+  { layout, latinFaces }: Dictation,
+  word: readonly Prompt[],
+  { xMm, yMm }: RowPosition,
+): PageElement[] {
+  const run = { xMm, yMm, cellCount: word.length, hasTopEdge: true };
+  const cellYMm = yMm + getStripHeightMm(layout);
+  const prompts = word.flatMap(({ syllable, givenCharacter }, index): PageElement[] => {
+    const cellXMm = xMm + index * layout.cellSizeMm;
+    if (!givenCharacter) {
+      return createPinyinMarks(layout, latinFaces.pinyin, syllable, { xMm: cellXMm, yMm });
+    }
+    const box = createCellBox(cellXMm, cellYMm, layout.cellSizeMm);
+    const ink = MODEL_INK;
+    return [
+      { kind: 'character', box, character: givenCharacter, fontFamily: 'kai', ink, fit: 'em' },
+    ];
+  });
+  return [
+    ...createStripMarks(layout, run, word.length),
+    ...createGridMarks(layout, { ...run, yMm: cellYMm }),
+    ...prompts,
+  ];
+}
+
+function createRow(dictation: Dictation, words: readonly Prompt[][]): Row {
+  const { layout, wordGapCells } = dictation;
+  return {
+    heightMm: getStripHeightMm(layout) + layout.cellSizeMm,
+    gapMm: ROW_GAP_MM,
+    text: words
+      .flat()
+      .flatMap(({ syllable }) => syllable || [])
+      .join(' '),
+    compose: (position) =>
+      words.flatMap((word, wordIndex) => {
+        const column = words.slice(0, wordIndex).flat().length + wordIndex * wordGapCells;
+        const xMm = position.xMm + column * layout.cellSizeMm;
+        return composeWord(dictation, word, { ...position, xMm });
+      }),
+  };
+}
+
+/** Pinyin above empty cells. The gap is such that a row of two-character words is exactly full. */
+export function createDictationRows(
+  content: HanContent,
+  layout: Layout,
+  latinFaces: LatinFaces,
+): SheetRows {
+  const columnCount = getMaxColumnCount(layout);
+  const wordsPerRow = Math.floor(
+    (columnCount + MIN_WORD_GAP_CELLS) / (COMMON_WORD_LENGTH + MIN_WORD_GAP_CELLS),
+  );
+  const wordGapCells = (columnCount - wordsPerRow * COMMON_WORD_LENGTH) / (wordsPerRow - 1);
+  const dictation = { layout, latinFaces, wordGapCells };
+  const words = listWords(content).flatMap((word) => chunk(word, columnCount));
+  const lines = wrapWords(
+    words.map((word) => [word]),
+    columnCount + wordGapCells,
+    (word) => word.length + wordGapCells,
+  );
+  const emptyWord = range(COMMON_WORD_LENGTH).map(() => ({ syllable: '' }));
+  return {
+    columnCount,
+    groups: lines.map((line) => [createRow(dictation, line)]),
+    emptyRow: createRow(
+      dictation,
+      range(wordsPerRow).map(() => emptyWord),
+    ),
+    thumbnailColumns: { startIndex: 0, count: 2 * COMMON_WORD_LENGTH + wordGapCells },
+  };
+}

@@ -1,0 +1,44 @@
+import { range } from 'es-toolkit';
+
+import { getDirectionOutline } from '../geometry/direction-outline';
+import { createShape } from '../geometry/outline';
+import { getPenPatternOutline, PEN_PATTERN_STROKES } from '../geometry/pen-patterns';
+import type { Layout } from '../layout';
+import { getCellTransform, repeatOutline } from '../marks/grid-marks';
+import { flattenColor, MODEL_COLOR, PALETTES } from '../marks/palette';
+import type { Mark } from '../page/page';
+import { getMaxColumnCount } from '../page/page-frame';
+import type { PenControlContent, PenPatternId } from '../sheet-content';
+import type { Row, RowPosition, SheetRows } from './row';
+
+const ROW_GAP_MM = 2.5;
+const TRACE_OPACITY = 0.45;
+const PEN = { widthMm: 0.45 };
+
+function composePattern(layout: Layout, patternId: PenPatternId, position: RowPosition): Mark[] {
+  const palette = PALETTES[layout.gridColor];
+  const outline = getPenPatternOutline(patternId);
+  const shapes = repeatOutline(outline, getMaxColumnCount(layout));
+  const direction = createShape(getDirectionOutline(PEN_PATTERN_STROKES[patternId]));
+  const geometry = { ...getCellTransform(layout, position), text: patternId };
+  const traceColor = flattenColor(palette.trace, TRACE_OPACITY);
+  return [
+    { ...geometry, role: 'trace', shapes: shapes.slice(1), color: traceColor, pen: PEN },
+    { ...geometry, role: 'model', shapes: shapes.slice(0, 1), color: MODEL_COLOR, pen: PEN },
+    { ...geometry, role: 'direction', shapes: [direction], color: palette.border },
+  ];
+}
+
+/** Exactly `rowsPerPattern` rows of each pattern, on blank ruling. */
+export function createPenControlRows(content: PenControlContent, layout: Layout): SheetRows {
+  const groups = content.patternIds.flatMap((patternId) => {
+    const row: Row = {
+      heightMm: layout.cellSizeMm,
+      gapMm: ROW_GAP_MM,
+      text: '',
+      compose: (position) => composePattern(layout, patternId, position),
+    };
+    return range(content.rowsPerPattern).map(() => [row]);
+  });
+  return { columnCount: getMaxColumnCount(layout), groups, emptyRow: null };
+}
