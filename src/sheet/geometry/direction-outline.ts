@@ -3,11 +3,11 @@ import { range } from 'es-toolkit';
 import type { Outline } from '../glyph';
 import { createLineOutline, type Polyline } from './outline';
 
-const DOT_RADIUS = 46;
+const DOT_RADIUS = 50;
 const DOT_SEGMENT_COUNT = 24;
-const ARROW_DISTANCE = 370;
-const ARROW_LENGTH = 130;
-const ARROW_HALF_WIDTH = 56;
+const ARROW_DISTANCE = 480;
+const ARROW_LENGTH = 170;
+const ARROW_HALF_WIDTH = 76;
 
 /** Returns the point at `distance` along `stroke`, or its end if the stroke is shorter. */
 function getPointAt(stroke: Polyline, distance: number): [number, number] {

@@ -6,7 +6,7 @@ import type { Mark } from '../page/page';
 import type { LabelElement } from '../page/page-element';
 import { wrapWords } from '../rows/wrap-words';
 
-const HAN_ADVANCE_UNITS = 1090;
+const HAN_ADVANCE_UNITS = 1120;
 const LINE_HEIGHT_UNITS = 1100;
 /** Latin letters at this scale and baseline look level with regular script. */
 const LATIN_SCALE = 0.82;
@@ -30,7 +30,16 @@ export interface LabelFonts {
   latinFace: LatinFace;
 }
 
-/** Skips a character that neither font has, such as an emoji. */
+/** Removes the characters that neither font has, such as emoji, and collapses whitespace. */
+function getPrintableText(text: string, { hanGlyphs, latinFace }: LabelFonts): string {
+  return text
+    .replace(/\S/gu, (character) =>
+      latinFace.glyphs.has(character) || hanGlyphs.has(character) ? character : '',
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 function listLabelGlyphs(text: string, { hanGlyphs, latinFace }: LabelFonts): LabelGlyph[] {
   return [...text].flatMap((character): LabelGlyph[] => {
     const latinGlyph = latinFace.glyphs.get(character);
@@ -100,7 +109,8 @@ function createLineMarks(
 }
 
 export function createLabelMarks(label: LabelElement, fonts: LabelFonts): Mark[] {
-  const words = (label.text.match(WORD_PATTERN) ?? []).map((word) => listLabelGlyphs(word, fonts));
+  const text = getPrintableText(label.text, fonts);
+  const words = (text.match(WORD_PATTERN) ?? []).map((word) => listLabelGlyphs(word, fonts));
   const fit = fitLines(label, words);
   if (!fit) return [];
   const lineHeightMm = LINE_HEIGHT_UNITS * fit.scale;

@@ -22,7 +22,7 @@ function createLabel(box: Box, text: string, style: Partial<LabelElement>): Labe
     maxEmMm: LABEL_EM_MM,
     align: 'center',
     box,
-    text: text.normalize().replace(/\s+/g, ' ').trim(),
+    text: text.normalize(),
     ...style,
   };
 }

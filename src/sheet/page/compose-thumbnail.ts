@@ -4,7 +4,7 @@ import type { Box } from './page';
 import { isMark, type PageElement } from './page-element';
 import { createPagination } from './paginate-sheet';
 
-export const THUMBNAIL_ASPECT_RATIO = 4 / 3;
+const THUMBNAIL_ASPECT_RATIO = 4 / 3;
 
 const DEFAULT_COLUMNS = { startIndex: 0, count: 4 };
 /** Less than the space around a glyph in its cell, so that no part of a neighbour shows. */

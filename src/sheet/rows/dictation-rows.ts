@@ -8,7 +8,7 @@ import { createPinyinMarks, createStripMarks, getStripHeightMm } from '../marks/
 import type { PageElement } from '../page/page-element';
 import { getMaxColumnCount } from '../page/page-frame';
 import type { HanContent } from '../sheet-content';
-import { joinErhua, listHanTokens, splitTokens } from './han-tokens';
+import { moveErhuaReadings, listHanTokens, splitTokens, type HanToken } from './han-tokens';
 import { createCellBox, type Row, type RowPosition, type SheetRows } from './row';
 import { wrapWords } from './wrap-words';
 
@@ -28,16 +28,19 @@ interface Dictation {
   wordGapCells: number;
 }
 
-function listWords(content: HanContent): Prompt[][] {
+/** Returns the lesson's word table or, where there is none, the words of the text. */
+export function listDictationWords(content: HanContent): HanToken[][] {
   const sources = content.words.length > 0 ? content.words : [content];
-  return sources
-    .flatMap((source) => splitTokens(listHanTokens(source), ({ kind }) => kind !== 'character'))
-    .map((word) =>
-      joinErhua(word).map(({ character, reading }, index) => ({
-        syllable: reading,
-        givenCharacter: word[index]?.reading === '' ? character : undefined,
-      })),
-    );
+  return sources.flatMap((source) =>
+    splitTokens(listHanTokens(source), ({ kind }) => kind !== 'character'),
+  );
+}
+
+function listPrompts(word: readonly HanToken[]): Prompt[] {
+  return moveErhuaReadings(word).map(({ character, reading }, index) => ({
+    syllable: reading,
+    givenCharacter: word[index]?.reading === '' ? character : undefined,
+  }));
 }
 
 function composeWord(
@@ -95,7 +98,9 @@ export function createDictationRows(
   );
   const wordGapCells = (columnCount - wordsPerRow * COMMON_WORD_LENGTH) / (wordsPerRow - 1);
   const dictation = { layout, latinFaces, wordGapCells };
-  const words = listWords(content).flatMap((word) => chunk(word, columnCount));
+  const words = listDictationWords(content).flatMap((word) =>
+    chunk(listPrompts(word), columnCount),
+  );
   const lines = wrapWords(
     words.map((word) => [word]),
     columnCount + wordGapCells,

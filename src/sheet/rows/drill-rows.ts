@@ -39,7 +39,7 @@ function composeAnnotations(
   character: string,
   box: Box,
 ): PageElement[] {
-  const text = listExampleWords(content, character).join('  ');
+  const text = listExampleWords(content, character).join('、');
   const maxEmMm = layout.cellSizeMm * WORD_EM_PER_CELL;
   const wordsWidthMm = Math.min(
     (text.length + 1) * maxEmMm,

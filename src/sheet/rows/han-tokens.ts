@@ -1,7 +1,7 @@
-import type { AnnotatedText } from '../sheet-content';
+import { ERHUA_READING } from '@/pinyin/erhua';
+import { isHanCharacter } from '@/pinyin/han-characters';
 
-const HAN_PATTERN = /\p{Script=Han}/u;
-const ERHUA_READING = 'r';
+import type { AnnotatedText } from '../sheet-content';
 
 /** One code point of Han text. */
 export interface HanToken {
@@ -16,7 +16,7 @@ const tokenCache = new WeakMap<AnnotatedText, readonly HanToken[]>();
 function getTokenKind(character: string): HanToken['kind'] {
   if (character === '\n') return 'lineBreak';
   if (character === ' ') return 'space';
-  return HAN_PATTERN.test(character) ? 'character' : 'punctuation';
+  return isHanCharacter(character) ? 'character' : 'punctuation';
 }
 
 /** Cached by the identity of `annotatedText`, which a layout change leaves as it is. */
@@ -34,7 +34,7 @@ export function listHanTokens(annotatedText: AnnotatedText): readonly HanToken[]
 }
 
 /** Moves the `r` of each erhua 儿 to the syllable before it: huì r becomes huìr and nothing. */
-export function joinErhua(tokens: readonly HanToken[]): HanToken[] {
+export function moveErhuaReadings(tokens: readonly HanToken[]): HanToken[] {
   return tokens.map((token, index) => {
     if (token.reading === ERHUA_READING && tokens[index - 1]?.reading) {
       return { ...token, reading: '' };

@@ -67,10 +67,8 @@ function createCopyRow(layout: Layout, line: string, inks: readonly Ink[], pitch
 /** Repeats a short number along one row. A longer line wraps, and is copied row by row. */
 function createCopyGroups(layout: Layout, line: string, emptyRow: Row): Row[][] {
   const columnCount = getMaxColumnCount(layout);
-  const symbolCount = listSymbols(line).length;
-  // Copies of more than one cell need an empty half cell between them to be told apart.
-  const pitchCells =
-    symbolCount <= SYMBOLS_PER_CELL ? 1 : Math.ceil((symbolCount + 1) / SYMBOLS_PER_CELL);
+  // At least one empty half cell separates the copies.
+  const pitchCells = Math.ceil((listSymbols(line).length + 1) / SYMBOLS_PER_CELL);
   const copyCount = Math.floor(columnCount / pitchCells);
   if (copyCount >= MIN_COPIES_PER_ROW) {
     return [[createCopyRow(layout, line, listRowInks(layout, copyCount), pitchCells)]];

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import type { HanContent } from '../sheet-content';
-import { joinErhua, listHanTokens, splitTokens, type HanToken } from './han-tokens';
+import { moveErhuaReadings, listHanTokens, splitTokens, type HanToken } from './han-tokens';
 
 const OPENING_MARKS = '“‘（《〈「『【〔［｛';
 const MAX_SHARED_MARK_COUNT = 2;
@@ -80,7 +80,7 @@ export function listPassageLines(
       ({ kind }) => kind === 'character' || (showPunctuation && kind === 'punctuation'),
     );
   const sourceLines = splitTokens(
-    joinErhua(listHanTokens(content)),
+    moveErhuaReadings(listHanTokens(content)),
     (token) => token.kind === 'lineBreak',
   );
   return sourceLines.flatMap((line) =>

@@ -19,7 +19,12 @@ function composePattern(layout: Layout, patternId: PenPatternId, position: RowPo
   const palette = PALETTES[layout.gridColor];
   const outline = getPenPatternOutline(patternId);
   const shapes = repeatOutline(outline, getMaxColumnCount(layout));
-  const direction = createShape(getDirectionOutline(PEN_PATTERN_STROKES[patternId]));
+  // The inner squares are too close together for markers of their own.
+  const strokes = PEN_PATTERN_STROKES[patternId].slice(
+    0,
+    patternId === 'nestedSquare' ? 1 : undefined,
+  );
+  const direction = createShape(getDirectionOutline(strokes));
   const geometry = { ...getCellTransform(layout, position), text: patternId };
   const traceColor = flattenColor(palette.trace, TRACE_OPACITY);
   return [

@@ -8,7 +8,7 @@ import { BORDER_PEN, getCellTransform } from '../marks/grid-marks';
 import { applyInk, type Ink } from '../marks/ink';
 import { getAdvanceWidth, shapeLatinText } from '../marks/latin-text';
 import { PALETTES } from '../marks/palette';
-import type { Mark } from '../page/page';
+import type { Mark, MarkRole } from '../page/page';
 import { getMaxColumnCount } from '../page/page-frame';
 import type { EnglishContent, PinyinContent } from '../sheet-content';
 import { createCopyRows, listRowInks, MIN_COPIES_PER_ROW } from './copy-rows';
@@ -16,7 +16,7 @@ import type { Row, RowPosition, SheetRows } from './row';
 import { wrapWords } from './wrap-words';
 
 const RULING_HEIGHTS_PER_CELL = { pinyin: 1.2, english: 1 };
-const ROW_GAP_PER_CELL = 1 / 3;
+const ROW_GAP_PER_CELL = 0.46;
 /** In x-heights. */
 const ROW_PADDING = 0.5;
 const MIN_COPY_GAP = 1.2;
@@ -33,7 +33,7 @@ interface Ruling {
 
 function createRulingMarks(ruling: Ruling, position: RowPosition): Mark[] {
   const { layout, columnCount, spaceHeightMm } = ruling;
-  const createLines = (role: 'ruling' | 'baseline', lineIndexes: number[], color: string): Mark => {
+  const createLines = (role: MarkRole, lineIndexes: number[], color: string): Mark => {
     const lines = lineIndexes
       .map((lineIndex) => (lineIndex * spaceHeightMm * CELL_UNITS) / layout.cellSizeMm)
       .map((y) => [0, y, columnCount * CELL_UNITS, y]);
@@ -47,8 +47,12 @@ function createRulingMarks(ruling: Ruling, position: RowPosition): Mark[] {
       pen: BORDER_PEN,
     };
   };
-  const { border, baseline } = PALETTES[layout.gridColor];
-  return [createLines('ruling', [0, 1, 3], border), createLines('baseline', [2], baseline)];
+  const { border, guide, baseline } = PALETTES[layout.gridColor];
+  return [
+    createLines('border', [0, 3], border),
+    createLines('ruling', [1], guide),
+    createLines('baseline', [2], baseline),
+  ];
 }
 
 /** Returns a ruled row with one copy of `text` per ink, `pitch` font units apart. */
