@@ -7,7 +7,7 @@ test.each([
   '/src/app/index.test.tsx',
   '/node_modules/expo-updates/build/index.js',
   '/node_modules/a/node_modules/@sentry/core/index.js',
-  '/node_modules/@expo-google-fonts/andika/index.js',
+  '/node_modules/webfontloader/webfontloader.js',
 ])('%s is forbidden', (source) => {
   expect(findForbiddenSources([source])).toEqual([source]);
 });
@@ -17,6 +17,7 @@ test.each([
   '/src/device/files.ts',
   '/node_modules/react-native/scripts/index.js',
   '/node_modules/expo-font/build/index.js',
+  '/node_modules/@expo-google-fonts/material-symbols/400Regular/MaterialSymbols_400Regular.ttf',
 ])('%s is allowed', (source) => {
   expect(findForbiddenSources([source])).toEqual([]);
 });

@@ -4,7 +4,7 @@ const FORBIDDEN_PACKAGE_PATTERNS = [
   /analytics|telemetry|amplitude|bugsnag|datadog|firebase|mixpanel|posthog|sentry/,
   /^expo-(insights|observe)$/,
   /^expo-updates$|code-push/,
-  /google-fonts|webfontloader/,
+  /webfontloader|google-font-?loader|typekit/,
 ];
 
 function isForbiddenSource(source: string): boolean {

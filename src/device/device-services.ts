@@ -1,7 +1,5 @@
 import type { Services } from '@/services/services';
 
-import contentManifest from '../../generated/content-manifest.json';
-import contentAssetId from '../../generated/content.db';
 import { createDatabases } from './databases';
 import { files } from './files';
 import { imagePicker } from './image-picker';
@@ -9,6 +7,8 @@ import { pageCapture } from './page-capture';
 import { printer } from './printer';
 import { system } from './system';
 import { textRecognizer } from './text-recognizer';
+import contentManifest from '../../generated/content-manifest.json';
+import contentAssetId from '../../generated/content.db';
 
 export function createDeviceServices(): Services {
   return {

@@ -1,5 +1,5 @@
-import { buildRecognizedLine } from '../../../test/build-recognized-line';
 import { assembleText } from './assemble-text';
+import { buildRecognizedLine } from '../../../test/build-recognized-line';
 
 /** A textbook poem in a 12-megapixel photo, in the block order of a recognizer. */
 const POEM_PAGE = [
