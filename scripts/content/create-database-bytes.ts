@@ -5,11 +5,14 @@ import { type ContentDatabase, createContentDatabase } from '@/content/content-d
 import * as schema from '@/content/schema';
 
 import { createSqlJsConnection } from '../sqlite/sql-js-connection';
+import { insertCharacterReadings } from './tables/insert-character-readings';
 import { insertClassicPieces } from './tables/insert-classic-pieces';
 import { insertHanGlyphs } from './tables/insert-han-glyphs';
 import { insertLatinGlyphs } from './tables/insert-latin-glyphs';
 import { insertLessons } from './tables/insert-lessons';
+import { insertLicences } from './tables/insert-licences';
 import { insertPhrases, insertSimplifiedForms } from './tables/insert-phrases';
+import { insertStrokeOrders } from './tables/insert-stroke-orders';
 import { insertVolumes } from './tables/insert-volumes';
 
 /** One builder per table of `src/content/schema.ts`. */
@@ -18,7 +21,10 @@ const TABLE_BUILDERS: readonly ((database: ContentDatabase) => Promise<void>)[] 
   insertLessons,
   insertClassicPieces,
   insertHanGlyphs,
+  insertStrokeOrders,
   insertLatinGlyphs,
+  insertCharacterReadings,
+  insertLicences,
   insertPhrases,
   insertSimplifiedForms,
 ];

@@ -1,5 +1,4 @@
-import { and, eq } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { HanGlyph, LatinFace, LatinFaces } from '@/sheet/glyph';
 import type { FontFamily } from '@/sheet/layout';
@@ -21,14 +20,14 @@ const FALLBACK_FONT_FAMILY: FontFamily = 'kai';
 const MAX_CACHED_GLYPH_COUNT = 2000;
 
 /** Keyed by requested font family and character, least recently used first. */
-const getGlyphCache = memoize((_database: ContentDatabase) => new Map<string, HanGlyph>());
+const glyphCaches = new WeakMap<ContentDatabase, Map<string, HanGlyph>>();
 const latinFacesCache = new WeakMap<ContentDatabase, LatinFaces>();
 
 /** Runs `select` for `fontFamily`, then for the fallback with the characters that it lacks. */
 async function selectWithFallback<Row extends { character: string }>(
   fontFamily: FontFamily,
   characters: readonly string[],
-  select: (condition: ReturnType<typeof and>) => Promise<Row[]>,
+  select: (condition: SQL | undefined) => Promise<Row[]>,
 ): Promise<Row[]> {
   if (characters.length === 0) return [];
   const rows = await select(
@@ -46,7 +45,8 @@ export async function loadHanGlyphs(
   fontFamily: FontFamily,
   characters: Iterable<string>,
 ): Promise<ReadonlyMap<string, HanGlyph>> {
-  const cache = getGlyphCache(database);
+  const cache = glyphCaches.get(database) ?? new Map<string, HanGlyph>();
+  glyphCaches.set(database, cache);
   const glyphs = new Map<string, HanGlyph>();
   const uncachedCharacters: string[] = [];
   for (const character of new Set(characters)) {

@@ -1,11 +1,9 @@
 import { type Outline, PathCommand } from '@/sheet/glyph';
 
-// Format: each command is one byte, followed by its points. A coordinate is stored as the
-// difference from the previous point, as a zigzag varint. END_OF_OUTLINE terminates an outline.
-const END_OF_OUTLINE = 5;
-const CONTINUATION_BIT = 0x80;
-const PAYLOAD_MASK = 0x7f;
-const PAYLOAD_BITS = 7;
+import { decodeVarints, encodeVarints } from './varint-stream';
+
+// Format: a varint stream with each outline's length, followed by the outline. A point is stored
+// as its difference from a prediction, which is normally the previous point.
 
 const POINT_COUNTS: Readonly<Record<number, number>> = {
   [PathCommand.move]: 1,
@@ -15,82 +13,60 @@ const POINT_COUNTS: Readonly<Record<number, number>> = {
   [PathCommand.close]: 0,
 };
 
-function getPointCount(command: number | undefined): number {
-  const pointCount = command === undefined ? undefined : POINT_COUNTS[command];
-  if (pointCount === undefined) throw new Error(`Unknown path command: ${command}`);
-  return pointCount;
-}
-
-function writeVarint(bytes: number[], value: number): void {
-  let remainder = (value << 1) ^ (value >> 31);
-  while (remainder > PAYLOAD_MASK) {
-    bytes.push((remainder & PAYLOAD_MASK) | CONTINUATION_BIT);
-    remainder >>>= PAYLOAD_BITS;
+/** Converts the coordinates of `values`, in place, to differences or back to absolute values. */
+function convertCoordinates(values: number[], target: 'differences' | 'absolute'): number[] {
+  const isDecoding = target === 'absolute';
+  let previousX = 0;
+  let previousY = 0;
+  let stepX = 0;
+  let stepY = 0;
+  let previousCommand: number = PathCommand.close;
+  let index = 0;
+  while (index < values.length) {
+    const command = values[index++] ?? NaN;
+    const pointCount = POINT_COUNTS[command];
+    if (pointCount === undefined) throw new Error(`Unknown path command: ${command}`);
+    // Consecutive TrueType curves usually meet halfway between their control points, so that the
+    // step to the control point repeats the previous step.
+    let repeatsStep = command === PathCommand.quadratic && previousCommand === command;
+    for (const endIndex = index + 2 * pointCount; index < endIndex; index += 2) {
+      const inputX = values[index];
+      const inputY = values[index + 1];
+      if (inputX === undefined || inputY === undefined) {
+        throw new Error(`Outline is truncated at index ${index}`);
+      }
+      const predictedX = repeatsStep ? previousX + stepX : previousX;
+      const predictedY = repeatsStep ? previousY + stepY : previousY;
+      const x = isDecoding ? predictedX + inputX : inputX;
+      const y = isDecoding ? predictedY + inputY : inputY;
+      values[index] = isDecoding ? x : x - predictedX;
+      values[index + 1] = isDecoding ? y : y - predictedY;
+      stepX = x - previousX;
+      stepY = y - previousY;
+      previousX = x;
+      previousY = y;
+      repeatsStep = false;
+    }
+    previousCommand = command;
   }
-  bytes.push(remainder);
-}
-
-function getCoordinate(outline: Outline, index: number): number {
-  const value = outline[index];
-  if (value === undefined || !Number.isInteger(value)) {
-    throw new Error(`Expected an integer coordinate at outline index ${index}, got ${value}`);
-  }
-  return value;
+  return values;
 }
 
 export function encodeOutlines(outlines: readonly Outline[]): Uint8Array {
-  const bytes: number[] = [];
-  let previousX = 0;
-  let previousY = 0;
-  for (const outline of outlines) {
-    let index = 0;
-    while (index < outline.length) {
-      const command = getCoordinate(outline, index++);
-      bytes.push(command);
-      for (let remaining = getPointCount(command); remaining > 0; remaining--) {
-        const x = getCoordinate(outline, index++);
-        const y = getCoordinate(outline, index++);
-        writeVarint(bytes, x - previousX);
-        writeVarint(bytes, y - previousY);
-        previousX = x;
-        previousY = y;
-      }
-    }
-    bytes.push(END_OF_OUTLINE);
-  }
-  return Uint8Array.from(bytes);
+  const values = outlines.map((outline) => convertCoordinates([...outline], 'differences'));
+  return encodeVarints(values.reduce((all, next) => all.concat(next.length, next), []));
 }
 
 export function decodeOutlines(bytes: Uint8Array): Outline[] {
-  let offset = 0;
-
-  function readVarint(): number {
-    let value = 0;
-    for (let shift = 0; ; shift += PAYLOAD_BITS) {
-      const byte = bytes[offset++];
-      if (byte === undefined) throw new Error(`Outline data is truncated at byte ${bytes.length}`);
-      value |= (byte & PAYLOAD_MASK) << shift;
-      if (byte < CONTINUATION_BIT) return (value >>> 1) ^ -(value & 1);
-    }
-  }
-
+  const values = decodeVarints(bytes);
   const outlines: Outline[] = [];
-  let outline: number[] = [];
-  let x = 0;
-  let y = 0;
-  for (let command = bytes[offset++]; command !== undefined; command = bytes[offset++]) {
-    if (command === END_OF_OUTLINE) {
-      outlines.push(outline);
-      outline = [];
-      continue;
+  let index = 0;
+  for (let length = values[index++]; length !== undefined; length = values[index++]) {
+    if (length < 0 || index + length > values.length) {
+      throw new Error(`Outline length ${length} does not fit the data at index ${index}`);
     }
-    outline.push(command);
-    for (let remaining = getPointCount(command); remaining > 0; remaining--) {
-      x += readVarint();
-      y += readVarint();
-      outline.push(x, y);
-    }
+    outlines.push(convertCoordinates(values.slice(index, index + length), 'absolute'));
+    index += length;
   }
-  if (outline.length > 0) throw new Error(`Outline data is truncated at byte ${bytes.length}`);
   return outlines;
 }

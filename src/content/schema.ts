@@ -6,7 +6,7 @@ import { FONT_FAMILIES } from '@/sheet/layout';
 import { COLLECTION_IDS, EDITIONS, LESSON_KINDS } from './content-enums';
 import { decodeMedians, encodeMedians, type Median } from './median-codec';
 import { decodeOutlines, encodeOutlines } from './outline-codec';
-import type { StrokeName } from './stroke-names';
+import { STROKE_NAMES, type StrokeName } from './stroke-names';
 
 const outlinesBlob = customType<{ data: Outline[]; driverData: Uint8Array }>({
   dataType: () => 'blob',
@@ -18,6 +18,14 @@ const mediansBlob = customType<{ data: Median[]; driverData: Uint8Array }>({
   dataType: () => 'blob',
   toDriver: encodeMedians,
   fromDriver: decodeMedians,
+});
+
+/** One byte per stroke: its index in `STROKE_NAMES`, or an index past the end for null. */
+const strokeNamesBlob = customType<{ data: (StrokeName | null)[]; driverData: Uint8Array }>({
+  dataType: () => 'blob',
+  toDriver: (names) =>
+    Uint8Array.from(names, (name) => (name ? STROKE_NAMES.indexOf(name) : STROKE_NAMES.length)),
+  fromDriver: (bytes) => Array.from(bytes, (nameIndex) => STROKE_NAMES[nameIndex] ?? null),
 });
 
 export const volumes = sqliteTable(
@@ -86,7 +94,7 @@ export const hanGlyphs = sqliteTable(
 export const strokeOrders = sqliteTable('stroke_orders', {
   character: text('character').primaryKey(),
   medians: mediansBlob('medians').notNull(),
-  strokeNames: text('stroke_names', { mode: 'json' }).$type<(StrokeName | null)[]>().notNull(),
+  strokeNames: strokeNamesBlob('stroke_names').notNull(),
 });
 
 export const latinGlyphs = sqliteTable('latin_glyphs', {

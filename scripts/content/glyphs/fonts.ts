@@ -31,7 +31,7 @@ function openFontFile(filePath: string): Font {
 }
 
 /** Returns the font file at `fontPath`, or each WOFF2 subset in the directory at `fontPath`. */
-export function openFonts(fontPath: string): Font[] {
+function openFonts(fontPath: string): Font[] {
   const absolutePath = path.join(PACKAGES_DIRECTORY, fontPath);
   if (path.extname(fontPath) !== '') return [openFontFile(absolutePath)];
   return readdirSync(absolutePath)

@@ -1,4 +1,4 @@
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Glyph } from 'fontkit';
 import { SVGPathData } from 'svg-pathdata';
 
@@ -64,10 +64,13 @@ export function transformSegments(
   return segments.map(({ command, points }) => ({ command, points: points.map(transformPoint) }));
 }
 
+function isSamePoint(first: Point | undefined, second: Point | undefined): boolean {
+  return first?.[0] === second?.[0] && first?.[1] === second?.[1];
+}
+
 /** Rounds to integers, and drops segments of zero length and lines that `close` draws anyway. */
 export function createOutline(segments: readonly PathSegment[]): Outline {
-  // Adding 0 turns -0 into 0.
-  const rounded = transformSegments(segments, ([x, y]) => [Math.round(x) + 0, Math.round(y) + 0]);
+  const rounded = transformSegments(segments, ([x, y]) => [Math.round(x), Math.round(y)]);
   const outline: number[] = [];
   let startPoint: Point | undefined;
   let currentPoint: Point | undefined;
@@ -76,11 +79,11 @@ export function createOutline(segments: readonly PathSegment[]): Outline {
     const hasZeroLength =
       command !== PathCommand.move &&
       command !== PathCommand.close &&
-      points.every((point) => isEqual(point, currentPoint));
+      points.every((point) => isSamePoint(point, currentPoint));
     const isClosingLine =
       command === PathCommand.line &&
       rounded[index + 1]?.command === PathCommand.close &&
-      isEqual(endPoint, startPoint);
+      isSamePoint(endPoint, startPoint);
     if (hasZeroLength || isClosingLine) continue;
     if (command === PathCommand.move) startPoint = endPoint;
     currentPoint = endPoint;

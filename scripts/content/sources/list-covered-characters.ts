@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { listHanCharacters } from './annotated-text';
+import { listHanCharacters } from '@/pinyin/han-characters';
+
 import { readClassicPieces } from './read-classic-pieces';
 import { readStandardCharacters } from './read-standard-characters';
 import { readStrokeSources } from './read-stroke-sources';

@@ -34,6 +34,8 @@ const HAN_FONTS: Record<FontFamily, HanFont> = {
 };
 
 const PUNCTUATION = [...'，。、；：？！“”‘’（）《》〈〉【】〔〕「」『』…—–～·．／－＿［］｛｝'];
+const OPENING_QUOTES = '“‘';
+const CLOSING_QUOTES = '”’';
 const EM_CENTRE = EM_UNITS / 2;
 
 function createStrokeOutline(svgPath: string): Outline {
@@ -41,12 +43,26 @@ function createStrokeOutline(svgPath: string): Outline {
   return createOutline(orientClockwise(contour));
 }
 
-function createFontRows(fontFamily: FontFamily, characters: readonly string[]): HanGlyphRow[] {
-  const { fontPath, centreY, emPerCell } = HAN_FONTS[fontFamily];
+/**
+ * Returns the x of the glyph's origin relative to the centre of the em. A narrow glyph is centred,
+ * except that a quotation mark lies against the text that it encloses.
+ */
+function getOriginX(character: string, advanceWidth: number): number {
+  if (OPENING_QUOTES.includes(character)) return EM_CENTRE - advanceWidth;
+  if (CLOSING_QUOTES.includes(character)) return -EM_CENTRE;
+  return -advanceWidth / 2;
+}
+
+function createFontRows(
+  fontFamily: FontFamily,
+  { fontPath, centreY, emPerCell }: HanFont,
+  characters: readonly string[],
+): HanGlyphRow[] {
   const scale = emPerCell / HAN_EM_PER_CELL;
   return [...readFontGlyphs(fontPath, characters)].map(([character, { glyph, unitScale }]) => {
+    const originX = getOriginX(character, glyph.advanceWidth * unitScale);
     const segments = transformSegments(getGlyphSegments(glyph), ([x, y]) => [
-      EM_CENTRE + (x - glyph.advanceWidth / 2) * unitScale * scale,
+      EM_CENTRE + (originX + x * unitScale) * scale,
       EM_CENTRE - (y * unitScale - centreY) * scale,
     ]);
     return { fontFamily, character, hasStrokeOrder: false, outlines: [createOutline(segments)] };
@@ -63,11 +79,16 @@ export async function insertHanGlyphs(database: ContentDatabase): Promise<void> 
   }));
   await insertRows(database, hanGlyphs, strokeRows);
 
-  const characters = [...listCoveredCharacters(), ...PUNCTUATION];
+  const characters = listCoveredCharacters();
   for (const fontFamily of FONT_FAMILIES) {
     const fontCharacters = characters.filter(
       (character) => fontFamily !== 'kai' || !strokeSources.has(character),
     );
-    await insertRows(database, hanGlyphs, createFontRows(fontFamily, fontCharacters));
+    // The `hand` font centres its punctuation, which is not the mainland position.
+    const punctuationFont = HAN_FONTS[fontFamily === 'hand' ? 'kai' : fontFamily];
+    await insertRows(database, hanGlyphs, [
+      ...createFontRows(fontFamily, HAN_FONTS[fontFamily], fontCharacters),
+      ...createFontRows(fontFamily, punctuationFont, PUNCTUATION),
+    ]);
   }
 }

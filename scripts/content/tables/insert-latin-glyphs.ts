@@ -7,6 +7,7 @@ import type { LatinFaces, LatinGlyph } from '@/sheet/glyph';
 
 import { FONT_PATHS, readFontGlyphs } from '../glyphs/fonts';
 import { createOutline, getGlyphSegments, transformSegments } from '../glyphs/path-segments';
+import { createSchoolDigits } from '../glyphs/school-digits';
 import { insertRows } from '../insert-rows';
 
 const PINYIN_LETTERS = 'āáǎàēéěèīíǐìōóǒòūúǔùüǖǘǚǜńňǹḿêếề';
@@ -18,17 +19,34 @@ const CHARACTERS = uniq([
   ...'−–—‘’“”…•€',
 ]);
 
-function readLatinGlyphs(fontPath: string, scale: number): Map<string, LatinGlyph> {
+interface GlyphStyle {
+  scaleX: number;
+  scaleY: number;
+  /** Horizontal shift per unit of height. */
+  slant: number;
+}
+
+const ORIGINAL_STYLE: GlyphStyle = { scaleX: 1, scaleY: 1, slant: 0 };
+/** Matches the `pinyin` font to the x-height, width and slant of the `english` font. */
+const ENGLISH_FALLBACK_STYLE: GlyphStyle = {
+  scaleX: 0.7,
+  scaleY: LATIN_X_HEIGHTS.english / LATIN_X_HEIGHTS.pinyin,
+  slant: 0.11,
+};
+
+function readLatinGlyphs(
+  fontPath: string,
+  { scaleX, scaleY, slant }: GlyphStyle,
+): Map<string, LatinGlyph> {
   const glyphs = new Map<string, LatinGlyph>();
   for (const [character, { glyph, unitScale }] of readFontGlyphs(fontPath, CHARACTERS)) {
-    const factor = unitScale * scale;
     const segments = transformSegments(getGlyphSegments(glyph), ([x, y]) => [
-      x * factor,
-      -y * factor,
+      (x * scaleX + y * scaleY * slant) * unitScale,
+      -y * scaleY * unitScale,
     ]);
     glyphs.set(character, {
       outline: createOutline(segments),
-      advanceWidth: Math.round(glyph.advanceWidth * factor),
+      advanceWidth: Math.round(glyph.advanceWidth * scaleX * unitScale),
     });
   }
   return glyphs;
@@ -49,11 +67,12 @@ function createRows(
 export async function insertLatinGlyphs(database: ContentDatabase): Promise<void> {
   // A later entry replaces an earlier one for the same character.
   const englishGlyphs = new Map([
-    ...readLatinGlyphs(FONT_PATHS.andika, LATIN_X_HEIGHTS.english / LATIN_X_HEIGHTS.pinyin),
-    ...readLatinGlyphs(FONT_PATHS.eduFoundation, 1),
+    ...readLatinGlyphs(FONT_PATHS.andika, ENGLISH_FALLBACK_STYLE),
+    ...readLatinGlyphs(FONT_PATHS.eduFoundation, ORIGINAL_STYLE),
+    ...createSchoolDigits(),
   ]);
   await insertRows(database, latinGlyphs, [
-    ...createRows('pinyin', readLatinGlyphs(FONT_PATHS.andika, 1)),
+    ...createRows('pinyin', readLatinGlyphs(FONT_PATHS.andika, ORIGINAL_STYLE)),
     ...createRows('english', englishGlyphs),
   ]);
 }
