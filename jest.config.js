@@ -3,6 +3,13 @@ const moduleNameMapper = {
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
 };
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@legendapp',
+  'nativewind',
+  'standard-navigation',
+];
 const roots = ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test'];
 
 /** Returns a project that runs the `*.test.tsx` files against the React Native of `platform`. */
@@ -12,6 +19,8 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper,
     roots,
   };
@@ -30,7 +39,6 @@ module.exports = {
           {
             configFile: false,
             presets: ['babel-preset-expo'],
-            plugins: [['inline-import', { extensions: ['.sql'] }]],
           },
         ],
       },

@@ -59,10 +59,10 @@ const poemSheets = poems.slice(0, 12).map((poem): SampleSheet => ({
   }),
 }));
 
-/** Sheets of every source type, from a few characters to about 850. */
+/** Sheets of every source type, from a few characters to about 850. The first 10 hold each type. */
 export const SAMPLE_SHEETS: readonly SampleSheet[] = [
-  ...lessonSheets,
-  ...poemSheets,
+  ...lessonSheets.slice(0, 2),
+  ...poemSheets.slice(0, 2),
   {
     title: '寒假摘抄',
     sourceType: 'freeText',
@@ -102,4 +102,6 @@ export const SAMPLE_SHEETS: readonly SampleSheet[] = [
     sourceType: 'numbers',
     content: { kind: 'numbers', lines: ['3 × 4 =', '7 + 8 =', '6 × 9 ='], preset: null },
   },
+  ...lessonSheets.slice(2),
+  ...poemSheets.slice(2),
 ];

@@ -14,7 +14,7 @@ import {
 } from '@/storage/trace-attempts';
 import { openUserDatabase } from '@/storage/user-database';
 
-import { seedLargeLibrary } from '../../dev/seed-large-library';
+import { seedLibrary } from '../../dev/seed-library';
 import { createSqlJsConnection } from '../sqlite/sql-js-connection';
 
 const RUN_COUNT = 21;
@@ -33,7 +33,7 @@ async function measureMedianMs(operation: () => Promise<unknown>): Promise<numbe
 async function timeQueries(): Promise<void> {
   const { Database } = await initSqlJs();
   const database = await openUserDatabase(createSqlJsConnection(new Database()));
-  await seedLargeLibrary(database, NOW);
+  await seedLibrary(database, 'large', NOW);
   const sheetIds = range(20).map((index) => `seed-sheet-${index}`);
 
   const operations = {

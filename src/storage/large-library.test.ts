@@ -2,13 +2,13 @@ import { getStreak } from './check-ins';
 import { getSheets } from './sheets/get-sheet';
 import { listSheetSummaries } from './sheets/list-sheet-summaries';
 import { listTraceHistory } from './trace-attempts';
-import { seedLargeLibrary } from '../../dev/seed-large-library';
+import { seedLibrary } from '../../dev/seed-library';
 import { createTestUserDatabase } from '../../test/user-database';
 
 let database;
 beforeAll(async () => {
   database = await createTestUserDatabase();
-  await seedLargeLibrary(database, new Date(2027, 0, 11, 12));
+  await seedLibrary(database, 'large', new Date(2027, 0, 11, 12));
 });
 
 test('all 2,000 sheets are readable in one call', async () => {

@@ -1,6 +1,7 @@
 import { buildSheet } from '../../../test/build-sheet';
 import { createTestUserDatabase } from '../../../test/user-database';
 import { getCheckIn, upsertCheckIn } from '../check-ins';
+import { getSettings } from '../settings';
 import { getSheet } from './get-sheet';
 import { listSheetSummaries } from './list-sheet-summaries';
 import { duplicateSheet, saveSheet, saveSheets } from './save-sheet';
@@ -105,4 +106,33 @@ test('duplicating a missing sheet reports it', async () => {
   const result = await duplicateSheet(database, 'absent', { id: 'copy', title: '副本' }, LATER);
 
   expect(result).toEqual({ status: 'missing', id: 'absent' });
+});
+
+describe('lastLessonId', () => {
+  beforeEach(() =>
+    saveSheets(
+      database,
+      [
+        buildSheet({ id: 'a', sourceRef: 'lesson-1' }),
+        buildSheet({ id: 'b', sourceRef: 'lesson-2' }),
+      ],
+      EARLIER,
+    ),
+  );
+
+  test('is the lesson of the last new textbook sheet', async () => {
+    expect(await getSettings(database)).toMatchObject({ lastLessonId: 'lesson-2' });
+  });
+
+  test('is unchanged by saving an earlier sheet again', async () => {
+    await saveSheet(database, buildSheet({ id: 'a', sourceRef: 'lesson-1' }), LATER);
+
+    expect(await getSettings(database)).toMatchObject({ lastLessonId: 'lesson-2' });
+  });
+
+  test('is unchanged by duplicating an earlier sheet', async () => {
+    await duplicateSheet(database, 'a', { id: 'copy', title: '副本' }, LATER);
+
+    expect(await getSettings(database)).toMatchObject({ lastLessonId: 'lesson-2' });
+  });
 });

@@ -5,7 +5,8 @@ import type { SheetDraft } from '@/sheet/sheet';
 import { layoutSchema, sheetContentSchema } from '@/sheet/sheet-schema';
 
 import { layouts, sheets } from '../schema';
-import type { UserDatabase } from '../user-database';
+import { mergeSettings } from '../settings';
+import type { Session, UserDatabase } from '../user-database';
 import { getSheet, type SheetResult } from './get-sheet';
 import { buildSearchText } from './search-text';
 
@@ -19,32 +20,47 @@ export function saveSheet(database: UserDatabase, draft: SheetDraft, now: Date):
   return saveSheets(database, [draft], now);
 }
 
-/** Saves all of `drafts` or none. Listings show them in the given order. */
+/**
+ * Saves all of `drafts` or none. Listings show them in the given order. The last new textbook sheet
+ * sets `lastLessonId`.
+ */
 export function saveSheets(
   database: UserDatabase,
   drafts: readonly SheetDraft[],
   now: Date,
 ): Promise<void> {
   return database.write(async (session) => {
-    const latest = await session
-      .select({ saveSequence: max(sheets.saveSequence) })
-      .from(sheets)
-      .where(eq(sheets.updatedAt, now))
-      .get();
-    const highestSequence = (latest?.saveSequence ?? 0) + drafts.length;
-
-    for (const [index, draft] of drafts.entries()) {
-      const { layoutRow, sheetRow } = buildSheetRows(draft, now, highestSequence - index);
-      await session
-        .insert(layouts)
-        .values(layoutRow)
-        .onConflictDoUpdate({ target: layouts.id, set: omit(layoutRow, ['id']) });
-      await session
-        .insert(sheets)
-        .values(sheetRow)
-        .onConflictDoUpdate({ target: sheets.id, set: omit(sheetRow, ['id', 'createdAt']) });
+    const lessonDraft = drafts.findLast((draft) => draft.sourceType === 'textbook');
+    if (lessonDraft && (await session.$count(sheets, eq(sheets.id, lessonDraft.id))) === 0) {
+      await mergeSettings(session, { lastLessonId: lessonDraft.sourceRef });
     }
+    await upsertSheets(session, drafts, now);
   });
+}
+
+async function upsertSheets(
+  session: Session,
+  drafts: readonly SheetDraft[],
+  now: Date,
+): Promise<void> {
+  const latest = await session
+    .select({ saveSequence: max(sheets.saveSequence) })
+    .from(sheets)
+    .where(eq(sheets.updatedAt, now))
+    .get();
+  const highestSequence = (latest?.saveSequence ?? 0) + drafts.length;
+
+  for (const [index, draft] of drafts.entries()) {
+    const { layoutRow, sheetRow } = buildSheetRows(draft, now, highestSequence - index);
+    await session
+      .insert(layouts)
+      .values(layoutRow)
+      .onConflictDoUpdate({ target: layouts.id, set: omit(layoutRow, ['id']) });
+    await session
+      .insert(sheets)
+      .values(sheetRow)
+      .onConflictDoUpdate({ target: sheets.id, set: omit(sheetRow, ['id', 'createdAt']) });
+  }
 }
 
 /** Saves a copy of sheet `id` and resolves to the copy, or to the reason that there is none. */
@@ -58,7 +74,7 @@ export async function duplicateSheet(
   if (original.status !== 'found') return original;
 
   const sheet = { ...original.sheet, ...copy, createdAt: now, updatedAt: now };
-  await saveSheet(database, sheet, now);
+  await database.write((session) => upsertSheets(session, [sheet], now));
   return { status: 'found', sheet };
 }
 

@@ -13,20 +13,26 @@ import type { Session, UserDatabase } from '@/storage/user-database';
 
 import { SAMPLE_SHEETS } from './sample-sheets';
 
-const SHEET_COUNT = 2000;
-const CHECK_IN_COUNT = 1826;
-const ATTEMPT_COUNT = 20_000;
+const LIBRARY_SIZES = {
+  small: { sheetCount: 12, checkInCount: 6, attemptCount: 7 },
+  large: { sheetCount: 2000, checkInCount: 1826, attemptCount: 20_000 },
+};
 const SHEET_INTERVAL_HOURS = 21;
 const ATTEMPT_INTERVAL_HOURS = 2;
 const ROWS_PER_STATEMENT = 1000;
 const NOTES = ['', '今天写得很认真', '横画还不够平', '', 'Two pages before dinner'];
 
 /**
- * Writes 2,000 sheets, a check-in on each day of the 5 years before `now`, and 20,000 trace
- * attempts. The ids are fixed, so a second call adds no sheet or attempt.
+ * Writes sheets, trace attempts, and a check-in on each of the days before `now`. The ids are
+ * fixed, so a second call adds no sheet or attempt.
  */
-export function seedLargeLibrary(userDatabase: UserDatabase, now: Date): Promise<void> {
-  const sheetRows = range(SHEET_COUNT).map((index) => buildSheet(index, now));
+export function seedLibrary(
+  userDatabase: UserDatabase,
+  size: keyof typeof LIBRARY_SIZES,
+  now: Date,
+): Promise<void> {
+  const { sheetCount, checkInCount, attemptCount } = LIBRARY_SIZES[size];
+  const sheetRows = range(sheetCount).map((index) => buildSheet(index, now));
   return userDatabase.write(async (session) => {
     await insertRows(
       session,
@@ -38,30 +44,31 @@ export function seedLargeLibrary(userDatabase: UserDatabase, now: Date): Promise
       sheets,
       sheetRows.map((rows) => rows.sheetRow),
     );
-    await insertRows(session, checkIns, buildCheckIns(now));
-    await insertRows(session, traceAttempts, buildAttempts(now));
+    await insertRows(session, checkIns, buildCheckIns(checkInCount, now));
+    await insertRows(session, traceAttempts, buildAttempts(attemptCount, now));
   });
 }
 
 function buildSheet(index: number, now: Date): SheetRows {
   const sample = getCyclicElement(SAMPLE_SHEETS, index);
   const copyNumber = Math.floor(index / SAMPLE_SHEETS.length) + 1;
-  const draft = { ...sample, id: getSheetId(index), title: `${sample.title} ${copyNumber}` };
+  const title = copyNumber === 1 ? sample.title : `${sample.title} ${copyNumber}`;
+  const draft = { ...sample, id: getSheetId(index), title };
   return buildSheetRows(draft, subHours(now, index * SHEET_INTERVAL_HOURS), 1);
 }
 
-function buildCheckIns(now: Date): CheckIn[] {
-  return range(CHECK_IN_COUNT).map((index) => ({
+function buildCheckIns(count: number, now: Date): CheckIn[] {
+  return range(count).map((index) => ({
     date: toCalendarDay(subDays(now, index + 1)),
     note: getCyclicElement(NOTES, index),
     sheetId: index % 3 === 2 ? null : getSheetId(index),
   }));
 }
 
-function buildAttempts(now: Date): TraceAttempt[] {
+function buildAttempts(count: number, now: Date): TraceAttempt[] {
   const texts = SAMPLE_SHEETS.map(({ content }) => (content.kind === 'han' ? content.text : ''));
   const characters = uniq(listHanCharacters(texts.join('')));
-  return range(ATTEMPT_COUNT).map((index) => {
+  return range(count).map((index) => {
     // Stroke counts are synthetic, and constant per character.
     const strokesTotal = 4 + ((index % characters.length) % 9);
     const incorrectStrokeCount = Math.max(0, (index % 7) - 3);

@@ -1,0 +1,42 @@
+import { getButton, setFaults } from './support/app';
+import { expect, test } from './support/test';
+
+test('the preview loads the dev entry and not the production entry', async ({ page }) => {
+  await page.goto('/');
+
+  const scriptPaths = await page
+    .locator('script[src]')
+    .evaluateAll((scripts) => scripts.map((script) => new URL(script.src).pathname));
+
+  expect(scriptPaths).toEqual(['/dev/index.bundle']);
+});
+
+for (const fault of ['contentOpen', 'userOpen']) {
+  test(`a retry after a ${fault} failure opens Home`, async ({ page }) => {
+    await page.goto(`/?faults=${fault}`);
+    await expect(page.getByText('Could not open your data')).toBeVisible();
+    await setFaults(page, []);
+
+    await getButton(page, 'Try again').click();
+
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  });
+}
+
+test('an unknown route leads back to Home', async ({ page }) => {
+  await page.goto('/no-such-route');
+
+  await getButton(page, 'Go to Home').click();
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test.describe('on a Chinese device', () => {
+  test.use({ locale: 'zh-CN' });
+
+  test('the tabs are in Chinese', async ({ page }) => {
+    await page.goto('/');
+
+    await expect(page.getByRole('tab')).toHaveText(['首页', '字帖库', '练习记录', '设置']);
+  });
+});

@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Replaces the injected faults of the running app. `dev/faults.ts` lists their names. */
+export function setFaults(page, faults) {
+  return page.evaluate((value) => sessionStorage.setItem('faults', value), faults.join(','));
+}
+
+/** Runs `startExport` and returns the file that the app shares. */
+export async function receiveDownload(page, startExport) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startExport()]);
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}

@@ -1,0 +1,1 @@
+export { PracticeLogScreen as default } from '@/features/practice-log/practice-log-screen';

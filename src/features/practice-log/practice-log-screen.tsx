@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '@/components/tab-header';
+import { Screen } from '@/ui/screen';
+
+export function PracticeLogScreen(): ReactElement {
+  const { t } = useTranslation('practiceLog');
+  return <Screen header={<TabHeader title={t('title')} />}>{null}</Screen>;
+}

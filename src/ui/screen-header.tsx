@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface ScreenHeaderProps {
+  /** A string, or a control that takes the title's position. */
+  title: ReactNode;
+  action?: ReactNode;
+}
+
+/** A screen opened by a link has no previous screen, so it returns to Home. */
+function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-[52px] flex-row items-center">
+      <View className="min-w-16 grow basis-0 pl-1">
+        <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={navigateBack} />
+      </View>
+      <View className="shrink">
+        {typeof title === 'string' ? (
+          <Text role="heading" size="body" isBold numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View className="min-w-16 grow basis-0 flex-row justify-end pr-4">{action}</View>
+    </View>
+  );
+}

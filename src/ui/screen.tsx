@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** A `BottomBar`, which stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the keyboard, and a centred column on a tablet. */
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {/* The keyboard covers the bottom inset, which the footer already adds as padding. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={{ flex: 1 }}
+      >
+        <View className="w-full max-w-content flex-1 self-center">
+          {header}
+          <View className="flex-1">{children}</View>
+        </View>
+        {footer}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { MAX_FONT_SCALE } from './text';
+import { useColors } from './use-colors';
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-surfaceMuted pl-3">
+      <Icon icon={Search} tone="textMuted" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        spellCheck={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        className="min-h-11 min-w-0 flex-1 py-0 text-[15px] text-text"
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          iconSize={18}
+          tone="textMuted"
+          label={t('clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
