@@ -6,12 +6,10 @@ import {
   type SampledStroke,
   type StrokeComparison,
 } from './compare-strokes';
-import { fitsModel } from './stroke-checks';
+import { COMPLETE_LENGTH_RATIO, fitsModel } from './stroke-checks';
 
 export type MissReason = 'reversed' | 'wrongOrder' | 'tooShort' | 'offTarget';
 
-/** A stroke longer than this fraction of the model is never called too short. */
-const MAX_PARTIAL_LENGTH_RATIO = 0.7;
 /** Where a partial stroke lies within its model: 0 is at the start and 1 is at the end. */
 const PARTIAL_ALIGNMENTS = [0, 0.5, 1];
 
@@ -22,7 +20,7 @@ function reverseStroke(stroke: SampledStroke): SampledStroke {
 /** Returns the start, the middle and the end of the model, each as long as the drawn stroke. */
 function getPartialModels({ drawn, model }: StrokeComparison): SampledStroke[] {
   const lengthRatio = drawn.length / model.length;
-  if (lengthRatio > MAX_PARTIAL_LENGTH_RATIO) return [];
+  if (lengthRatio >= COMPLETE_LENGTH_RATIO) return [];
   return PARTIAL_ALIGNMENTS.map((alignment) => {
     const startFraction = alignment * (1 - lengthRatio);
     return sampleStroke(model.source, startFraction, startFraction + lengthRatio);

@@ -1,10 +1,12 @@
+import { readFile } from 'node:fs/promises';
+
 import { range } from 'es-toolkit';
 
 import { getStrokeData } from '@/content/stroke-data';
 
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { matchStroke } from './match-stroke';
 import { resamplePolyline } from './polyline';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 
@@ -82,8 +84,8 @@ test.each([
   { name: 'the second inner horizontal of 月', character: '月', strokeIndex: 2, drawnIndex: 3 },
   { name: 'the first inner horizontal of 月', character: '月', strokeIndex: 1, drawnIndex: 2 },
   { name: 'the distant last stroke of 永', character: '永', strokeIndex: 0, drawnIndex: 4 },
-  { name: 'the opposed second stroke of 八', character: '八', strokeIndex: 0, drawnIndex: 1 },
-  { name: 'the shorter second stroke of 旦', character: '旦', strokeIndex: 1, drawnIndex: 2 },
+  { name: 'the second stroke of 八', character: '八', strokeIndex: 0, drawnIndex: 1 },
+  { name: 'the third stroke of 旦', character: '旦', strokeIndex: 1, drawnIndex: 2 },
 ])('$name drawn too early gives wrongOrder', async ({ character, strokeIndex, drawnIndex }) => {
   const medians = await loadMedians(character);
 
@@ -104,7 +106,8 @@ test.each([
 ])(
   '$character accepts stroke $sourceIndex of the uncorrected data at index $strokeIndex',
   async ({ character, strokeIndex, sourceIndex }) => {
-    const sourceMedian = require(`hanzi-writer-data/${character}.json`).medians[sourceIndex];
+    const sourcePath = require.resolve(`hanzi-writer-data/${character}.json`);
+    const sourceMedian = JSON.parse(await readFile(sourcePath, 'utf8')).medians[sourceIndex];
     const points = sourceMedian.map(([x, y]) => [x, 900 - y]);
 
     expect(matchStroke(points, await loadMedians(character), strokeIndex)).toBe('match');

@@ -14,16 +14,16 @@ import { getDistance, getMeanDistance, getPoint, type Polyline } from './polylin
 const MAX_TAP_RADIUS = 22;
 /** Higher is more lenient. */
 const MAX_MEAN_DISTANCE = 0.12 * EM_UNITS;
-/** About 73 degrees. Lower is more lenient. */
-const MIN_DIRECTION_COSINE = 0.3;
+/** About 78 degrees. Lower is more lenient. */
+const MIN_DIRECTION_COSINE = 0.2;
 /** Of the model's length. Lower is more lenient. */
 const MIN_LENGTH_RATIO = 0.35;
 /** The limit is ratio × the model's length + margin. Higher is more lenient. */
-const MAX_LENGTH = { ratio: 1.5, margin: 150 };
+const MAX_LENGTH = { ratio: 1.5, margin: 200 };
 /** The limit is ratio × the model's length + margin. Higher is more lenient. */
 const MAX_SHAPE_ERROR = { ratio: 0.2, margin: 40 };
 /** A stroke of at least this fraction of the model's length is complete. Lower is more lenient. */
-const COMPLETE_LENGTH_RATIO = 0.59;
+export const COMPLETE_LENGTH_RATIO = 0.7;
 /**
  * Another model wins when its cost is below this fraction of the expected stroke's cost. A likely
  * mistake needs less evidence than an unlikely one. Lower is more lenient.
@@ -31,7 +31,7 @@ const COMPLETE_LENGTH_RATIO = 0.59;
 const WINNING_COST_RATIO = {
   laterStroke: 0.935,
   earlierStroke: 0.5,
-  firstHalf: 0.66,
+  firstHalf: 0.59,
   otherHalf: 0.3,
 };
 
@@ -54,14 +54,6 @@ function isNearMedian({ drawn, model }: StrokeComparison): boolean {
   return getMeanDistance(drawn.points, model.source) <= MAX_MEAN_DISTANCE;
 }
 
-function hasWinningModel(
-  { drawn, cost }: StrokeComparison,
-  models: readonly SampledStroke[],
-  costRatio: number,
-): boolean {
-  return models.some((model) => compareStrokes(drawn, model).cost < costRatio * cost);
-}
-
 export function isTap(points: Polyline): boolean {
   return points.every((point) => getDistance(point, getPoint(points, 0)) <= MAX_TAP_RADIUS);
 }
@@ -74,6 +66,16 @@ export function fitsModel(comparison: StrokeComparison): boolean {
     hasSimilarShape(comparison) &&
     isNearMedian(comparison)
   );
+}
+
+function hasWinningModel(
+  { drawn, cost }: StrokeComparison,
+  models: readonly SampledStroke[],
+  costRatio: number,
+): boolean {
+  return models
+    .map((model) => compareStrokes(drawn, model))
+    .some((comparison) => comparison.cost < costRatio * cost && fitsModel(comparison));
 }
 
 /** Tells half a stroke from a whole stroke written small, which length alone cannot. */
