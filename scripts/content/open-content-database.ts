@@ -4,8 +4,8 @@ import initSqlJs from 'sql.js';
 
 import { type ContentDatabase, createContentDatabase } from '@/content/content-database';
 
-import { createSqlJsConnection } from '../sqlite/sql-js-connection';
 import { DATABASE_PATH } from './content-paths';
+import { createSqlJsConnection } from '../sqlite/sql-js-connection';
 
 /** Opens an in-memory copy of the database that `npm run content` built. */
 export async function openContentDatabase(): Promise<ContentDatabase> {

@@ -1,5 +1,5 @@
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { listCharacterReadings, searchCharactersByPinyin } from './characters';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 beforeAll(async () => {
@@ -30,6 +30,7 @@ test.each([
 
 test.each([
   { letters: 'wo', tone: null, expected: '我' },
+  { letters: 'yi', tone: null, expected: '一' },
   { letters: 'yong', tone: 3, expected: '永' },
   { letters: 'nü', tone: 3, expected: '女' },
   { letters: 'ma', tone: 5, expected: '吗' },

@@ -1,12 +1,12 @@
 import { listHanCharacters } from '@/pinyin/han-characters';
 
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import {
   getClassicPiece,
   listClassicCollections,
   listClassicPieces,
   searchClassicPieces,
 } from './classics';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 beforeAll(async () => {

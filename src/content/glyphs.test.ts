@@ -1,9 +1,9 @@
 import { FONT_FAMILIES } from '@/sheet/layout';
 
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { createContentDatabase } from './content-database';
 import { getGlyphCoverage, loadHanGlyphs, loadLatinFaces } from './glyphs';
 import { hanGlyphs } from './schema';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { getLesson, getNextLesson, listLessons, listVolumes } from './lessons';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 beforeAll(async () => {

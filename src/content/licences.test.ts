@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { listLicences } from './licences';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let licences;
 beforeAll(async () => {

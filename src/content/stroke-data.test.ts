@@ -1,6 +1,6 @@
-import { openContentDatabase } from '../../scripts/content/open-content-database';
 import { loadHanGlyphs } from './glyphs';
 import { getStrokeData } from './stroke-data';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
 
 let database;
 beforeAll(async () => {

@@ -6,8 +6,8 @@ import { createOutline, type PathSegment, type Point } from './path-segments';
 
 /** Half the pen width of the `english` font, in em units. */
 const PEN_RADIUS = 31;
-/** Control-point distance, in radii, of the cubic curve that approximates a semicircle. */
-const SEMICIRCLE_CONTROL = 4 / 3;
+/** Control-point distance, in radii, of the cubic curve that approximates a quarter circle. */
+const ARC_CONTROL = 0.5523;
 /** Centre-line limits that give the height of the font's other digits. */
 const TOP = -691 + PEN_RADIUS;
 const BOTTOM = -PEN_RADIUS;
@@ -58,23 +58,28 @@ function createStrokeContour(start: Point, end: Point): PathSegment[] {
     return [x + along * unitX - across * unitY, y + along * unitY + across * unitX];
   }
 
-  function createCap(centre: Point, direction: 1 | -1): PathSegment {
-    return {
-      command: PathCommand.cubic,
-      points: [
-        offsetPoint(centre, direction * SEMICIRCLE_CONTROL, -direction),
-        offsetPoint(centre, direction * SEMICIRCLE_CONTROL, direction),
+  function createCap(centre: Point, direction: 1 | -1): PathSegment[] {
+    const control = direction * ARC_CONTROL;
+    return [
+      [
+        offsetPoint(centre, control, -direction),
+        offsetPoint(centre, direction, -control),
+        offsetPoint(centre, direction, 0),
+      ],
+      [
+        offsetPoint(centre, direction, control),
+        offsetPoint(centre, control, direction),
         offsetPoint(centre, 0, direction),
       ],
-    };
+    ].map((points) => ({ command: PathCommand.cubic, points }));
   }
 
   return [
     { command: PathCommand.move, points: [offsetPoint(start, 0, -1)] },
     { command: PathCommand.line, points: [offsetPoint(end, 0, -1)] },
-    createCap(end, 1),
+    ...createCap(end, 1),
     { command: PathCommand.line, points: [offsetPoint(start, 0, 1)] },
-    createCap(start, -1),
+    ...createCap(start, -1),
     { command: PathCommand.close, points: [] },
   ];
 }

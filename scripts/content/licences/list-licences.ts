@@ -5,13 +5,13 @@ import { z } from 'zod';
 import type { Licence } from '@/content/licences';
 
 import { PROJECT_DIRECTORY } from '../content-paths';
-import { readJsonFile } from '../sources/read-json-file';
 import {
   readLicenceText,
   readPackageFile,
   readPackageLicence,
   readPackageManifest,
 } from './read-package-licence';
+import { readJsonFile } from '../sources/read-json-file';
 
 type LicenceEntry = Omit<Licence, 'sortIndex'>;
 

@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { splitSyllables } from '@/pinyin/syllables';
 
 import { CONTENT_DIRECTORY } from '../content-paths';
+import type { ReadingUsage } from './read-reading-usage';
 import { listCoveredCharacters } from '../sources/list-covered-characters';
 import { readJsonFile } from '../sources/read-json-file';
 import { readStandardCharacters } from '../sources/read-standard-characters';
-import type { ReadingUsage } from './read-reading-usage';
 
 /** Each entry is a character followed by one of its readings, as in `地dì`. */
 const readingSetSchema = z.string().transform((text) => new Set(splitSyllables(text)));

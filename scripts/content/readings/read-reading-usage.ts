@@ -15,6 +15,13 @@ export interface ReadingUsage {
   frequencies: ReadonlyMap<string, number>;
 }
 
+/** The dictionary's words have tone sandhi, which counts towards the citation reading. */
+const SANDHI_CITATIONS: Readonly<Record<string, string>> = {
+  一yí: '一yī',
+  一yì: '一yī',
+  不bú: '不bù',
+};
+
 function readTaughtReadings(): Set<string> {
   const pairs = readVolumes()
     .flatMap((volume) => volume.lessons)
@@ -32,7 +39,8 @@ function readFrequencies(): Map<string, number> {
   );
   const frequencies = new Map<string, number>();
   for (const [word, [pinyin, frequency]] of Object.entries(words)) {
-    for (const key of pairSyllables({ text: word, pinyin }).map((pair) => pair.join(''))) {
+    for (const [character, reading] of pairSyllables({ text: word, pinyin })) {
+      const key = SANDHI_CITATIONS[character + reading] ?? character + reading;
       frequencies.set(key, (frequencies.get(key) ?? 0) + frequency);
     }
   }

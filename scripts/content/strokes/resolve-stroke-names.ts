@@ -3,8 +3,8 @@ import { maxBy } from 'es-toolkit';
 import type { Median } from '@/content/median-codec';
 import type { StrokeName } from '@/content/stroke-names';
 
-import type { Point } from '../glyphs/path-segments';
 import { STROKE_CODE_RULES } from './stroke-code-rules';
+import type { Point } from '../glyphs/path-segments';
 
 /** The letter that 横撇 and 横钩 share. */
 const HOOK_OR_SWEEP_CODE = 'e';
