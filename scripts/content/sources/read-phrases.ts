@@ -1,52 +1,30 @@
 import path from 'node:path';
 
 import { zip } from 'es-toolkit';
+import { pinyin as getPinyin } from 'pinyin-pro';
 import { z } from 'zod';
 
-import { ERHUA_READING } from '@/pinyin/erhua';
-import { listHanCharacters } from '@/pinyin/han-characters';
 import type { Phrase } from '@/pinyin/lexicon';
 import { MAX_PHRASE_LENGTH } from '@/pinyin/segment-text';
 import { splitSyllables } from '@/pinyin/syllables';
+import { getTone, NEUTRAL_TONE } from '@/pinyin/tones';
 
-import { CONTENT_DIRECTORY, PACKAGES_DIRECTORY } from '../content-paths';
-import { hasSyllablePerCharacter } from './annotated-text';
+import { CONTENT_DIRECTORY } from '../content-paths';
+import { listCoveredCharacters } from './list-covered-characters';
 import { readClassicPieces } from './read-classic-pieces';
+import { readDictionary } from './read-dictionary';
 import { readJsonFile } from './read-json-file';
 import { readVolumes } from './read-volumes';
 
 type TextAndReadings = [text: string, readings: string[]];
 
-/** The dictionary stores each word's corpus count divided by this. */
-const DICTIONARY_FREQUENCY_SCALE = 1e12;
 /** The least frequency of the project's own phrases, which are common in school text. */
 const MIN_OWN_FREQUENCY = 500;
 /** A shorter clause of verse can occur in prose by chance, with other readings. */
 const MIN_CLAUSE_LENGTH = 3;
 
-const dictionarySchema = z.record(z.string(), z.tuple([z.string(), z.number()]));
-const phraseListSchema = z
-  .record(z.string(), z.string())
-  .refine(
-    (list) => hasSyllablePerCharacter(Object.keys(list), Object.values(list)),
-    'Expected one syllable per character of each phrase',
-  );
-
-function readDictionary(): Map<string, Phrase> {
-  const dictionaryPath = path.join(PACKAGES_DIRECTORY, '@pinyin-pro/data/json/modern.json');
-  const entries = Object.entries(readJsonFile(dictionaryPath, dictionarySchema));
-  return new Map(
-    entries.map(([text, [pinyin, probability]]) => [
-      text,
-      {
-        readings: splitSyllables(pinyin).map((reading) =>
-          reading === 'er' ? ERHUA_READING : reading,
-        ),
-        frequency: Math.max(1, Math.round(probability * DICTIONARY_FREQUENCY_SCALE)),
-      },
-    ]),
-  );
-}
+/** Each key is a character and a reading. Its value lists the phrases that have that reading. */
+const phraseListSchema = z.record(z.string().regex(/^\S \S+$/u), z.string());
 
 function readVerseClauses(): TextAndReadings[] {
   return readClassicPieces().flatMap(({ lines, pinyin }) => {
@@ -58,24 +36,51 @@ function readVerseClauses(): TextAndReadings[] {
   });
 }
 
-function readOwnWords(): TextAndReadings[] {
-  const lessonWords = readVolumes()
+function readLessonWords(): TextAndReadings[] {
+  return readVolumes()
     .flatMap(({ lessons }) => lessons)
-    .flatMap(({ words, wordPinyin }) => zip(words, wordPinyin));
+    .flatMap(({ words, wordPinyin }) => zip(words, wordPinyin.map(splitSyllables)));
+}
+
+function readPhraseList(): { text: string; character: string; reading: string }[] {
   const listPath = path.join(CONTENT_DIRECTORY, 'readings/phrases.json');
-  const listedWords = Object.entries(readJsonFile(listPath, phraseListSchema));
-  return [...lessonWords, ...listedWords].map(([text, pinyin]) => [text, splitSyllables(pinyin)]);
+  return Object.entries(readJsonFile(listPath, phraseListSchema)).flatMap(([key, texts]) => {
+    const [character = '', reading = ''] = key.split(' ');
+    return texts.split(' ').map((text) => {
+      if (!text.includes(character))
+        throw new Error(`Phrase ${text} of key "${key}" lacks ${character}`);
+      return { text, character, reading };
+    });
+  });
 }
 
 /**
- * Merges the dictionary, the verse, the lessons' word tables and `content/readings/phrases.json`.
- * A later source overrides the readings of an earlier one.
+ * Merges the modern dictionary, the verse, the lessons' word tables and the phrase list. A later
+ * source overrides the readings of an earlier one. The complete dictionary, whose words have less
+ * reliable readings, supplies only frequencies and the single characters that the modern one lacks.
  */
 export function readPhrases(): [string, Phrase][] {
-  const phrases = readDictionary();
-  for (const [text, readings] of [...readVerseClauses(), ...readOwnWords()]) {
-    const frequency = Math.max(MIN_OWN_FREQUENCY, phrases.get(text)?.frequency ?? 0);
+  const phrases = readDictionary('modern');
+  const completeDictionary = readDictionary('complete');
+  for (const character of listCoveredCharacters()) {
+    const entry = phrases.get(character) ?? completeDictionary.get(character);
+    if (entry) phrases.set(character, entry);
+  }
+
+  function addPhrase([text, readings]: TextAndReadings): void {
+    const frequency = Math.max(MIN_OWN_FREQUENCY, completeDictionary.get(text)?.frequency ?? 0);
     phrases.set(text, { readings, frequency });
   }
-  return [...phrases].filter(([text]) => listHanCharacters(text).length <= MAX_PHRASE_LENGTH);
+
+  [...readVerseClauses(), ...readLessonWords()].forEach(addPhrase);
+  for (const { text, character, reading } of readPhraseList()) {
+    const draftReadings = phrases.get(text)?.readings ?? getPinyin(text, { type: 'array' });
+    // A phrase never starts with a neutral tone: 看看 is kàn kan.
+    const firstIndex = getTone(reading) === NEUTRAL_TONE ? 1 : 0;
+    const readings = zip([...text], draftReadings).map(([other, draftReading], index) =>
+      other === character && index >= firstIndex ? reading : draftReading,
+    );
+    addPhrase([text, readings]);
+  }
+  return [...phrases].filter(([text]) => [...text].length <= MAX_PHRASE_LENGTH);
 }
