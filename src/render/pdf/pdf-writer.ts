@@ -4,13 +4,15 @@ import { round } from 'es-toolkit';
 import type { Outline } from '@/sheet/glyph';
 import type { Page } from '@/sheet/page/page';
 
-import { outlineToPdfPath } from './outline-to-pdf-path';
-import { pageToPdfContent, POINTS_PER_MM, type PaintOperator } from './page-to-pdf-content';
+import { outlineToPdfPath, type PaintOperator } from './outline-to-pdf-path';
+import { pageToPdfTokens, POINTS_PER_MM } from './page-to-pdf-tokens';
+import { PlainStream } from './plain-stream';
+import { createTokenEncoder } from './token-encoder';
 
 const APP_NAME = '习字帖 Handwriting Practice';
-/** In outline units. It encloses a glyph on its baseline and the widest row of cells. */
-const FORM_BOUNDING_BOX = [-2048, -2048, 20480, 2048];
-const OBJECTS_PER_TICK = 1000;
+/** The box, in outline units, encloses a glyph on its baseline and the widest row of cells. */
+const FORM_ENTRIES = ['/Subtype/Form/BBox[-2048 -2048 20480 2048]'];
+const OBJECTS_PER_TICK = 4000;
 
 export interface PdfWriter {
   addPage(page: Page): void;
@@ -20,9 +22,15 @@ export interface PdfWriter {
 interface Form {
   name: PDFName;
   ref: PDFRef;
+  invocation: string;
+  /** The last page whose resources list the form. */
+  pageIndex: number | null;
 }
 
-/** Each outline is written once, as a colourless form XObject that every use refers to. */
+/**
+ * Each outline is written once, as a colourless form XObject that every use refers to. That keeps
+ * the file small enough to leave uncompressed.
+ */
 export async function createPdfWriter(title: string): Promise<PdfWriter> {
   const document = await PDFDocument.create();
   document.setTitle(title, { showInWindowTitleBar: true });
@@ -30,30 +38,35 @@ export async function createPdfWriter(title: string): Promise<PdfWriter> {
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
 
   const { context } = document;
-  const boundingBox = context.register(context.obj(FORM_BOUNDING_BOX));
+  const encodeTokens = createTokenEncoder();
+  const formEntries = encodeTokens(FORM_ENTRIES);
   const forms = { f: new WeakMap<Outline, Form>(), S: new WeakMap<Outline, Form>() };
 
   function registerForm(outline: Outline, paintOperator: PaintOperator): Form {
-    const content = `${outlineToPdfPath(outline)} ${paintOperator}`;
-    const ref = context.register(context.stream(content, { Subtype: 'Form', BBox: boundingBox }));
-    const form = { name: PDFName.of(ref.objectNumber.toString(36)), ref };
+    const ref = context.register(
+      new PlainStream(outlineToPdfPath(outline, paintOperator), formEntries),
+    );
+    const name = PDFName.of(ref.objectNumber.toString(36));
+    const form = { name, ref, invocation: `${name.asString()} Do`, pageIndex: null };
     forms[paintOperator].set(outline, form);
     return form;
   }
 
   function addPage(page: Page): void {
+    const pageIndex = document.getPageCount();
     const pageForms = context.obj({});
-    const content = pageToPdfContent(page, (outline, paintOperator) => {
+    const tokens = pageToPdfTokens(page, (outline, paintOperator) => {
       const form = forms[paintOperator].get(outline) ?? registerForm(outline, paintOperator);
-      pageForms.set(form.name, form.ref);
-      return form.name.asString();
+      if (form.pageIndex !== pageIndex) pageForms.set(form.name, form.ref);
+      form.pageIndex = pageIndex;
+      return form.invocation;
     });
     const { node } = document.addPage([
       round(page.widthMm * POINTS_PER_MM, 2),
       round(page.heightMm * POINTS_PER_MM, 2),
     ]);
     node.set(PDFName.Resources, context.obj({ XObject: pageForms }));
-    node.set(PDFName.Contents, context.register(context.stream(content)));
+    node.set(PDFName.Contents, context.register(new PlainStream(encodeTokens(tokens))));
   }
 
   return {

@@ -5,9 +5,9 @@ import { createLineOutline, type Polyline } from './outline';
 
 const DOT_RADIUS = 50;
 const DOT_SEGMENT_COUNT = 24;
-const ARROW_DISTANCE = 480;
-const ARROW_LENGTH = 170;
-const ARROW_HALF_WIDTH = 76;
+const ARROW_DISTANCE = 360;
+const ARROW_LENGTH = 155;
+const ARROW_HALF_WIDTH = 70;
 
 /** Returns the point at `distance` along `stroke`, or its end if the stroke is shorter. */
 function getPointAt(stroke: Polyline, distance: number): [number, number] {

@@ -1,8 +1,8 @@
 import { createShape, getOutlineBounds } from '../geometry/outline';
 import { EM_UNITS, HAN_EM_PER_CELL, type HanGlyph } from '../glyph';
+import { applyInk } from './ink';
 import type { Mark } from '../page/page';
 import type { CharacterElement } from '../page/page-element';
-import { applyInk } from './ink';
 
 const EM_BOUNDS = { minX: 0, minY: 0, maxX: EM_UNITS, maxY: EM_UNITS };
 /** Keeps a comma in a narrow box at about the size that it has in a cell of its own. */

@@ -1,10 +1,10 @@
 import type { HanGlyph, LatinFaces } from '../glyph';
 import type { FontFamily } from '../layout';
-import type { Mark, MarkRole } from '../page/page';
-import { isMark, type PageElement } from '../page/page-element';
 import { createCharacterMarks } from './character-marks';
 import { createLabelMarks } from './label-marks';
 import { createStrokeStepMarks } from './stroke-step-marks';
+import type { Mark, MarkRole } from '../page/page';
+import { isMark, type PageElement } from '../page/page-element';
 
 export type HanGlyphsByFamily = ReadonlyMap<FontFamily, ReadonlyMap<string, HanGlyph>>;
 

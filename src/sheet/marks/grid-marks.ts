@@ -9,8 +9,8 @@ import {
 import { createShape } from '../geometry/outline';
 import type { Outline } from '../glyph';
 import type { Layout } from '../layout';
-import type { Mark, MarkGeometry, Pen, Shape } from '../page/page';
 import { PALETTES } from './palette';
+import type { Mark, MarkGeometry, Pen, Shape } from '../page/page';
 
 export const BORDER_PEN: Pen = { widthMm: 0.22 };
 const GUIDE_WIDTH_MM = 0.12;

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
 import type { Layout } from '../layout';
-import type { Mark, MarkGeometry } from '../page/page';
 import { flattenColor, MODEL_COLOR, PALETTES, PAPER_COLOR } from './palette';
+import type { Mark, MarkGeometry } from '../page/page';
 
 const MIN_GRADED_OPACITY = 0.15;
 const SOLID_OPACITY = 0.3;

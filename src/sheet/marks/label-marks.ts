@@ -62,7 +62,8 @@ function fitLines(
   words: LabelGlyph[][],
 ): { lines: LabelGlyph[][]; scale: number } | undefined {
   const textWidth = getLineWidth(words.flat());
-  const candidates = LINE_COUNTS.map((lineCount) => {
+  const fitsOneLine = (textWidth * maxEmMm) / EM_UNITS <= box.widthMm;
+  const candidates = (fitsOneLine ? [1] : LINE_COUNTS).map((lineCount) => {
     const maxWidth = (textWidth * WRAP_ALLOWANCE) / lineCount;
     const lines = wrapWords(words, maxWidth, (glyph) => glyph.advance);
     const scale = Math.min(
@@ -83,10 +84,11 @@ function createLineMarks(
   scale: number,
 ): Mark[] {
   const xMm = box.xMm + (box.widthMm - getLineWidth(line) * scale) * ALIGN_FRACTIONS[align];
-  const positionedGlyphs = line.map((glyph, index) => ({
-    ...glyph,
-    x: getLineWidth(line.slice(0, index)),
-  }));
+  let nextX = 0;
+  const positionedGlyphs = line.map(({ character, outlines, advance, isHan }) => {
+    nextX += advance;
+    return { character, outlines, isHan, x: nextX - advance };
+  });
   const createMark = (glyphs: typeof positionedGlyphs, fontScale: number, y: number): Mark => ({
     role,
     color,
@@ -110,6 +112,7 @@ function createLineMarks(
 
 export function createLabelMarks(label: LabelElement, fonts: LabelFonts): Mark[] {
   const text = getPrintableText(label.text, fonts);
+  if (text === '') return [];
   const words = (text.match(WORD_PATTERN) ?? []).map((word) => listLabelGlyphs(word, fonts));
   const fit = fitLines(label, words);
   if (!fit) return [];

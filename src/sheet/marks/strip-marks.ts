@@ -2,10 +2,10 @@ import { CELL_UNITS } from '../geometry/grid-outlines';
 import { createLineOutline, createShape } from '../geometry/outline';
 import type { LatinFace } from '../glyph';
 import type { Layout } from '../layout';
-import type { Mark } from '../page/page';
 import { BORDER_PEN, getCellTransform, getGuidePen, type CellRun } from './grid-marks';
 import { shapeLatinText } from './latin-text';
 import { ANNOTATION_COLOR, PALETTES } from './palette';
+import type { Mark } from '../page/page';
 
 const STRIP_HEIGHT_PER_CELL = 0.5;
 const STRIP_UNITS = CELL_UNITS * STRIP_HEIGHT_PER_CELL;
@@ -16,10 +16,7 @@ export function getStripHeightMm({ cellSizeMm }: Layout): number {
   return cellSizeMm * STRIP_HEIGHT_PER_CELL;
 }
 
-/**
- * Returns the frame of a strip, whose first `ruledCellCount` cells have four-line ruling. The
- * cells below it supply the bottom line.
- */
+/** Returns the frame of a strip, whose first `ruledCellCount` cells have four-line ruling. */
 export function createStripMarks(layout: Layout, run: CellRun, ruledCellCount: number): Mark[] {
   if (layout.gridType === 'blank') return [];
   const palette = PALETTES[layout.gridColor];
@@ -27,6 +24,7 @@ export function createStripMarks(layout: Layout, run: CellRun, ruledCellCount: n
   const ruledWidth = ruledCellCount * CELL_UNITS;
   const frameLines = [
     ...(run.hasTopEdge ? [[0, 0, width, 0]] : []),
+    [0, STRIP_UNITS, width, STRIP_UNITS],
     ...[...new Set([0, ruledWidth, width])].map((x) => [x, 0, x, STRIP_UNITS]),
   ];
   const frame: Mark = {

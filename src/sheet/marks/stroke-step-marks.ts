@@ -1,8 +1,8 @@
 import { createShape } from '../geometry/outline';
 import { EM_UNITS, type HanGlyph } from '../glyph';
+import { ANNOTATION_COLOR } from './palette';
 import type { Mark } from '../page/page';
 import type { StrokeStepsElement } from '../page/page-element';
-import { ANNOTATION_COLOR } from './palette';
 
 const STEP_PITCH_UNITS = 1130;
 const EM_PER_STRIP_HEIGHT = 0.84;

@@ -1,8 +1,9 @@
-import { createLineOutline, createShape } from '../geometry/outline';
-import { ANNOTATION_COLOR, BLANK_LINE_COLOR, LABEL_COLOR, MODEL_COLOR } from '../marks/palette';
 import type { Box, Mark } from './page';
 import type { LabelElement, PageElement } from './page-element';
 import type { Pagination } from './paginate-sheet';
+import { getPrintedTitle } from './printed-title';
+import { createLineOutline, createShape } from '../geometry/outline';
+import { ANNOTATION_COLOR, BLANK_LINE_COLOR, LABEL_COLOR, MODEL_COLOR } from '../marks/palette';
 
 const TITLE_EM_MM = 8.4;
 const LABEL_EM_MM = 4.4;
@@ -62,9 +63,9 @@ function composeBlanks(box: Box): PageElement[] {
 export function composeHeader({ sheet, sheetRows, frame }: Pagination): PageElement[] {
   const titleStyle = { role: 'title', color: MODEL_COLOR, maxEmMm: TITLE_EM_MM } as const;
   return [
-    createLabel(frame.title, sheet.layout.showTitle ? sheet.title : '', titleStyle),
+    createLabel(frame.title, getPrintedTitle(sheet), titleStyle),
     ...(sheet.layout.showDate ? composeBlanks(frame.blanks) : []),
-    createLabel(frame.attribution, sheetRows.attribution ?? '', { color: ANNOTATION_COLOR }),
+    createLabel(frame.subtitle, sheetRows.subtitle ?? '', { color: ANNOTATION_COLOR }),
   ];
 }
 

@@ -27,7 +27,8 @@ export function composeThumbnail(
     heightMm: widthMm / THUMBNAIL_ASPECT_RATIO,
   };
   const rightMm = crop.xMm + crop.widthMm - 2 * paddingMm;
-  const bottomMm = crop.yMm + crop.heightMm - paddingMm;
+  // A row of which only a sliver would show is left out.
+  const bottomMm = crop.yMm + crop.heightMm - cellSizeMm / 2;
   const elements = (pagePlans[0] ?? [])
     .filter(({ yMm }) => yMm < bottomMm)
     .flatMap(({ row, ...position }) => row.compose(position))

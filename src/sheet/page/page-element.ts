@@ -1,6 +1,6 @@
 import type { FontFamily } from '../layout';
-import type { Ink } from '../marks/ink';
 import type { Box, Mark, MarkRole } from './page';
+import type { Ink } from '../marks/ink';
 
 /** A Han character or punctuation mark whose cell is `box`. */
 export interface CharacterElement {

@@ -10,8 +10,10 @@ const SIDE_MARGIN_MM = 15;
 const TOP_MARGIN_MM = 10;
 const BODY_MARGIN_MM = 15;
 const TITLE_HEIGHT_MM = 14;
+/** Room for a letter that overhangs its advance, such as j. */
+const TITLE_INSET_MM = 1;
 const BLANKS_HEIGHT_MM = 8;
-const ATTRIBUTION_HEIGHT_MM = 5;
+const SUBTITLE_HEIGHT_MM = 5;
 const HEADER_GAP_MM = BODY_MARGIN_MM - TOP_MARGIN_MM;
 const FOOTER_GAP_MM = 3;
 const FOOTER_HEIGHT_MM = 4;
@@ -20,7 +22,7 @@ const FOOTER_HEIGHT_MM = 4;
 export interface PageFrame {
   title: Box;
   blanks: Box;
-  attribution: Box;
+  subtitle: Box;
   body: Box;
   footer: Box;
 }
@@ -39,23 +41,27 @@ export function getRowExtent(layout: Layout, columnCount: number): Pick<Box, 'xM
 export function createPageFrame(
   layout: Layout,
   columnCount: number,
-  hasAttribution: boolean,
+  hasSubtitle: boolean,
 ): PageFrame {
   const extent = getRowExtent(layout, columnCount);
   const createBox = (yMm: number, heightMm: number): Box => ({ ...extent, yMm, heightMm });
 
   const title = createBox(TOP_MARGIN_MM, layout.showTitle ? TITLE_HEIGHT_MM : 0);
   const blanks = createBox(title.yMm + title.heightMm, layout.showDate ? BLANKS_HEIGHT_MM : 0);
-  const attribution = createBox(
+  const subtitle = createBox(
     blanks.yMm + blanks.heightMm + HEADER_GAP_MM / 2,
-    hasAttribution ? ATTRIBUTION_HEIGHT_MM : 0,
+    hasSubtitle ? SUBTITLE_HEIGHT_MM : 0,
   );
-  const bodyTopMm = attribution.yMm + attribution.heightMm + HEADER_GAP_MM / 2;
+  const bodyTopMm = subtitle.yMm + subtitle.heightMm + HEADER_GAP_MM / 2;
   const bodyBottomMm = PAPER_SIZES[layout.paper].heightMm - BODY_MARGIN_MM;
   return {
-    title,
+    title: {
+      ...title,
+      xMm: title.xMm + TITLE_INSET_MM,
+      widthMm: title.widthMm - 2 * TITLE_INSET_MM,
+    },
     blanks,
-    attribution,
+    subtitle,
     body: createBox(bodyTopMm, bodyBottomMm - bodyTopMm),
     footer: createBox(bodyBottomMm + FOOTER_GAP_MM, FOOTER_HEIGHT_MM),
   };

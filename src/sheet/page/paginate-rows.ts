@@ -1,5 +1,5 @@
-import type { Row, RowPosition, SheetRows } from '../rows/row';
 import type { Box } from './page';
+import type { Row, RowPosition, SheetRows } from '../rows/row';
 
 /** Absorbs floating-point error in a sum of heights that exactly fills a page. */
 const HEIGHT_TOLERANCE_MM = 1e-6;

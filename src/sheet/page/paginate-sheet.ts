@@ -20,7 +20,7 @@ export type PaginationResult =
 /** Plans every page of `sheet`, however many there are. */
 export function createPagination(sheet: SheetDefinition, latinFaces: LatinFaces): Pagination {
   const sheetRows = createSheetRows(sheet, latinFaces);
-  const frame = createPageFrame(sheet.layout, sheetRows.columnCount, !!sheetRows.attribution);
+  const frame = createPageFrame(sheet.layout, sheetRows.columnCount, !!sheetRows.subtitle);
   const pagePlans = paginateRows(sheetRows, frame.body);
   return { sheet, latinFaces, sheetRows, frame, pageCount: pagePlans.length, pagePlans };
 }

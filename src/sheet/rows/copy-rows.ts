@@ -1,6 +1,6 @@
 import type { Layout } from '../layout';
-import { listLatinInks, type Ink } from '../marks/ink';
 import type { Row } from './row';
+import { listLatinInks, type Ink } from '../marks/ink';
 
 /** A model, a traced copy and room to write. */
 export const MIN_COPIES_PER_ROW = 3;

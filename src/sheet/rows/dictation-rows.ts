@@ -12,7 +12,8 @@ import { moveErhuaReadings, listHanTokens, splitTokens, type HanToken } from './
 import { createCellBox, type Row, type RowPosition, type SheetRows } from './row';
 import { wrapWords } from './wrap-words';
 
-const ROW_GAP_MM = 4.5;
+const INSTRUCTION = '看拼音，写词语';
+const ROW_GAP_MM = 4;
 const MIN_WORD_GAP_CELLS = 0.3;
 const COMMON_WORD_LENGTH = 2;
 
@@ -63,7 +64,7 @@ function composeWord(
   });
   return [
     ...createStripMarks(layout, run, word.length),
-    ...createGridMarks(layout, { ...run, yMm: cellYMm }),
+    ...createGridMarks(layout, { ...run, yMm: cellYMm, hasTopEdge: false }),
     ...prompts,
   ];
 }
@@ -114,6 +115,7 @@ export function createDictationRows(
       dictation,
       range(wordsPerRow).map(() => emptyWord),
     ),
+    subtitle: INSTRUCTION,
     thumbnailColumns: { startIndex: 0, count: 2 * COMMON_WORD_LENGTH + wordGapCells },
   };
 }

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { LatinFaces } from '../glyph';
 import type { Layout } from '../layout';
 import { createGridMarks, createUnusedCellMarks } from '../marks/grid-marks';
-import { listHanInks } from '../marks/ink';
+import { listHanInks, type Ink } from '../marks/ink';
 import { LABEL_COLOR, PALETTES } from '../marks/palette';
 import { createPinyinMarks, createStripMarks, getStripHeightMm } from '../marks/strip-marks';
 import type { Box } from '../page/page';
@@ -24,6 +24,7 @@ interface Drill {
   layout: Layout;
   latinFaces: LatinFaces;
   columnCount: number;
+  inks: readonly Ink[];
 }
 
 function listExampleWords({ words }: HanContent, character: string): string[] {
@@ -85,7 +86,7 @@ function composeStrip(drill: Drill, token: HanToken | null, position: RowPositio
 
 /** Composes the row of cells that starts at repeat `startIndex`. */
 function composeCells(
-  { layout, columnCount }: Drill,
+  { layout, columnCount, inks }: Drill,
   token: HanToken | null,
   startIndex: number,
   position: RowPosition,
@@ -101,8 +102,8 @@ function composeCells(
     ...createGridMarks(layout, { ...position, cellCount }),
   ];
   if (!token) return grid;
-  const inks = listHanInks(layout).slice(startIndex, startIndex + cellCount);
-  const characters = inks.map((ink, cellIndex): PageElement => {
+  const rowInks = inks.slice(startIndex, startIndex + cellCount);
+  const characters = rowInks.map((ink, cellIndex): PageElement => {
     const box = createCellBox(position.xMm + cellIndex * cellSizeMm, position.yMm, cellSizeMm);
     return { kind: 'character', box, character: token.character, fontFamily, ink, fit: 'em' };
   });
@@ -120,7 +121,11 @@ function createFirstRow(drill: Drill, token: HanToken | null): Row {
     text: token?.character ?? '',
     compose: (position) => [
       ...(hasStrip ? composeStrip(drill, token, position) : []),
-      ...composeCells(drill, token, 0, { ...position, yMm: position.yMm + stripHeightMm }),
+      ...composeCells(drill, token, 0, {
+        ...position,
+        yMm: position.yMm + stripHeightMm,
+        hasTopEdge: !hasStrip,
+      }),
     ],
   };
 }
@@ -141,7 +146,7 @@ export function createDrillRows(
   latinFaces: LatinFaces,
 ): SheetRows {
   const columnCount = getMaxColumnCount(layout);
-  const drill = { content, layout, latinFaces, columnCount };
+  const drill = { content, layout, latinFaces, columnCount, inks: listHanInks(layout) };
   const continuationIndexes = range(columnCount, layout.repeats, columnCount);
   const groups = listHanTokens(content)
     .filter((token) => token.kind === 'character')

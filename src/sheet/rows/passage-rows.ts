@@ -118,7 +118,7 @@ function createModelRow(passage: Passage, line: PassageLine): Row {
     heightMm: stripHeightMm + cellRow.heightMm,
     compose: (position) => [
       ...composeStrip(passage, line, position),
-      ...cellRow.compose({ ...position, yMm: position.yMm + stripHeightMm, hasTopEdge: true }),
+      ...cellRow.compose({ ...position, yMm: position.yMm + stripHeightMm, hasTopEdge: false }),
     ],
   };
 }
@@ -147,5 +147,5 @@ export function createPassageRows(
     startIndex: getStartColumn(passage, firstLine),
     count: clamp(firstLine.cells.length, MIN_THUMBNAIL_COLUMN_COUNT, MAX_THUMBNAIL_COLUMN_COUNT),
   };
-  return { columnCount, groups, emptyRow, attribution, thumbnailColumns };
+  return { columnCount, groups, emptyRow, subtitle: attribution, thumbnailColumns };
 }

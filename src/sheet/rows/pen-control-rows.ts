@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 
 import { getDirectionOutline } from '../geometry/direction-outline';
+import { CELL_UNITS } from '../geometry/grid-outlines';
 import { createShape } from '../geometry/outline';
 import { getPenPatternOutline, PEN_PATTERN_STROKES } from '../geometry/pen-patterns';
 import type { Layout } from '../layout';
-import { getCellTransform, repeatOutline } from '../marks/grid-marks';
+import { repeatOutline } from '../marks/grid-marks';
 import { flattenColor, MODEL_COLOR, PALETTES } from '../marks/palette';
 import type { Mark } from '../page/page';
 import { getMaxColumnCount } from '../page/page-frame';
@@ -12,10 +13,16 @@ import type { PenControlContent, PenPatternId } from '../sheet-content';
 import type { Row, RowPosition, SheetRows } from './row';
 
 const ROW_GAP_MM = 2.5;
+/** Keeps the start dot of a wave or zigzag inside the margin. */
+const ROW_INSET_MM = 1;
 const TRACE_OPACITY = 0.45;
 const PEN = { widthMm: 0.45 };
 
-function composePattern(layout: Layout, patternId: PenPatternId, position: RowPosition): Mark[] {
+function composePattern(
+  layout: Layout,
+  patternId: PenPatternId,
+  { xMm, yMm }: RowPosition,
+): Mark[] {
   const palette = PALETTES[layout.gridColor];
   const outline = getPenPatternOutline(patternId);
   const shapes = repeatOutline(outline, getMaxColumnCount(layout));
@@ -25,7 +32,8 @@ function composePattern(layout: Layout, patternId: PenPatternId, position: RowPo
     patternId === 'nestedSquare' ? 1 : undefined,
   );
   const direction = createShape(getDirectionOutline(strokes));
-  const geometry = { ...getCellTransform(layout, position), text: patternId };
+  const scale = (layout.cellSizeMm - (2 * ROW_INSET_MM) / shapes.length) / CELL_UNITS;
+  const geometry = { text: patternId, xMm: xMm + ROW_INSET_MM, yMm, scaleX: scale, scaleY: scale };
   const traceColor = flattenColor(palette.trace, TRACE_OPACITY);
   return [
     { ...geometry, role: 'trace', shapes: shapes.slice(1), color: traceColor, pen: PEN },

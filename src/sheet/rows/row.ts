@@ -27,7 +27,7 @@ export interface SheetRows {
   /** Repeated to complete the last page. */
   emptyRow: Row | null;
   /** Printed above the rows. */
-  attribution?: string | null;
+  subtitle?: string | null;
   /** The columns that a thumbnail shows, where the first four would be a poor choice. */
   thumbnailColumns?: { startIndex: number; count: number };
 }
