@@ -18,7 +18,7 @@ export function getClassicTitle({ collection, title }: ClassicPiece): string {
   return primerName ? `${primerName}·${title}` : title;
 }
 
-function getAttribution({ collection, dynasty, author }: ClassicPiece): string {
+export function getAttribution({ collection, dynasty, author }: ClassicPiece): string {
   const source = collection === 'bookOfSongs' ? '诗经' : author;
   return source ? `${dynasty}·${source}` : dynasty;
 }

@@ -15,6 +15,7 @@ import { practiceLog } from './messages/practice-log';
 import { settings } from './messages/settings';
 import { sheet } from './messages/sheet';
 import { strokeOrder } from './messages/stroke-order';
+import { textInput } from './messages/text-input';
 import { textbook } from './messages/textbook';
 
 const NAMESPACES = {
@@ -32,6 +33,7 @@ const NAMESPACES = {
   sheet,
   strokeOrder,
   textbook,
+  textInput,
 };
 
 declare module 'i18next' {

@@ -1,15 +1,28 @@
 import { create } from 'zustand';
 
-export const ALPHANUMERIC_MODES = ['pinyin', 'english', 'numbers'] as const;
-export type AlphanumericMode = (typeof ALPHANUMERIC_MODES)[number];
+import type { NumberPreset } from '@/sheet/sheet-content';
 
-interface AlphanumericState {
-  mode: AlphanumericMode;
-  texts: Record<AlphanumericMode, string>;
+export const ALPHANUMERIC_MODES = ['pinyin', 'english', 'numbers'] as const;
+
+export type AlphanumericMode = (typeof ALPHANUMERIC_MODES)[number];
+export type PresetId = 'initials' | 'finals' | 'wholeSyllables' | 'alphabet' | NumberPreset;
+
+export interface AlphanumericInput {
+  typedText: string;
+  /** The field shows its text while it is set, and `typedText` is kept. */
+  preset: { id: PresetId; text: string } | null;
 }
 
-/** The input of the Pinyin / English / Numbers screen, one text per mode. It outlives the screen. */
+interface AlphanumericState extends Record<AlphanumericMode, AlphanumericInput> {
+  mode: AlphanumericMode;
+}
+
+const EMPTY_INPUT: AlphanumericInput = { typedText: '', preset: null };
+
+/** The input of the Pinyin / English / Numbers screen, by mode. It outlives the screen. */
 export const useAlphanumericStore = create<AlphanumericState>()(() => ({
   mode: 'pinyin',
-  texts: { pinyin: '', english: '', numbers: '' },
+  pinyin: EMPTY_INPUT,
+  english: EMPTY_INPUT,
+  numbers: EMPTY_INPUT,
 }));

@@ -1,0 +1,1 @@
+export { AlphanumericScreen as default } from '@/features/alphanumeric/alphanumeric-screen';

@@ -1,0 +1,1 @@
+export { FreeTextScreen as default } from '@/features/free-text/free-text-screen';

@@ -1,0 +1,1 @@
+export { PenControlScreen as default } from '@/features/pen-control/pen-control-screen';
