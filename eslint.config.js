@@ -51,7 +51,7 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
 }));
 const DEVICE_IMPORTS = {
   regex:
-    '^(expo-(print|sharing|file-system|image-picker|sqlite|haptics|crypto)|react-native-view-shot|@react-native-ml-kit)',
+    '^(expo-(print|sharing|file-system|image-picker|image-manipulator|sqlite|haptics|crypto)|react-native-view-shot|@react-native-ml-kit)',
   message: 'Only src/device imports this package.',
 };
 const IMPURE_IMPORTS = {

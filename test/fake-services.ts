@@ -20,7 +20,11 @@ export async function createFakeServices() {
     textRecognizer: { recognize: jest.fn(async () => FAKE_RECOGNIZED_TEXT) },
     imagePicker: {
       isPermissionDenied: jest.fn(async () => false),
-      pickImage: jest.fn(async () => ({ status: 'picked', imageUri: 'file:///photo.jpg' })),
+      pickImage: jest.fn(async () => ({
+        status: 'picked',
+        image: { imageUri: 'file:///photo.jpg', aspectRatio: 1 },
+      })),
+      cropImage: jest.fn(async () => 'file:///cropped.jpg'),
     },
     files: {
       writeExport: jest.fn(async (fileName, mimeType) => ({

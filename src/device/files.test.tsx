@@ -54,6 +54,8 @@ test('deleteTemporaryFiles deletes exports and photos, and nothing else', async 
   await writePdf('春晓.pdf');
   new Directory(Paths.cache, 'ImagePicker').create();
   new File(Paths.cache, 'ImagePicker', 'photo.jpg').write('photo');
+  new Directory(Paths.cache, 'ImageManipulator').create();
+  new File(Paths.cache, 'ImageManipulator', 'crop.jpg').write('crop');
   new File(Paths.cache, 'other.txt').write('other');
 
   await files.deleteTemporaryFiles();

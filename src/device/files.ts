@@ -5,8 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import type { Files } from '@/services/services';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-/** The cache subdirectory in which expo-image-picker stores photos on both platforms. */
-const PHOTO_DIRECTORY_NAME = 'ImagePicker';
+/** The cache subdirectories of expo-image-picker and expo-image-manipulator on both platforms. */
+const PHOTO_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 export const files: Files = {
   async writeExport(fileName, mimeType, bytes) {
@@ -24,7 +24,7 @@ export const files: Files = {
   },
 
   async deleteTemporaryFiles() {
-    for (const directoryName of [EXPORT_DIRECTORY_NAME, PHOTO_DIRECTORY_NAME]) {
+    for (const directoryName of [EXPORT_DIRECTORY_NAME, ...PHOTO_DIRECTORY_NAMES]) {
       const directory = new Directory(Paths.cache, directoryName);
       if (directory.exists) directory.delete();
     }

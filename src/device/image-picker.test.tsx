@@ -4,7 +4,6 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import { imagePicker } from './image-picker';
 
@@ -16,7 +15,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const PICKED_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/ImagePicker/a.jpg' }] };
+const ASSET = { uri: 'file:///cache/ImagePicker/a.jpg', width: 3000, height: 4000 };
+const PICKED_RESULT = { canceled: false, assets: [ASSET] };
 
 function setCameraPermission(status) {
   const response = { status, granted: status === 'granted' };
@@ -50,11 +50,21 @@ test.each([
   },
 );
 
-test.each(['camera', 'library'])('an image from the %s resolves to its URI', async (source) => {
-  expect(await imagePicker.pickImage(source)).toEqual({
-    status: 'picked',
-    imageUri: 'file:///cache/ImagePicker/a.jpg',
-  });
+test.each(['camera', 'library'])(
+  'an image from the %s resolves to its URI and aspect ratio',
+  async (source) => {
+    expect(await imagePicker.pickImage(source)).toEqual({
+      status: 'picked',
+      image: { imageUri: 'file:///cache/ImagePicker/a.jpg', aspectRatio: 0.75 },
+    });
+  },
+);
+
+test('an image of unknown size has an aspect ratio of 1', async () => {
+  const assets = [{ ...ASSET, width: 0, height: 0 }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await imagePicker.pickImage('library')).toMatchObject({ image: { aspectRatio: 1 } });
 });
 
 test('a dismissed picker resolves to cancelled', async () => {
@@ -82,11 +92,8 @@ test('a device without a camera app rejects', async () => {
   await expect(imagePicker.pickImage('camera')).rejects.toThrow('ERR_MISSING_ACTIVITY');
 });
 
-test('only Android opens the crop editor, with no fixed aspect ratio', async () => {
+test('the picker offers only images, and no system crop editor', async () => {
   await imagePicker.pickImage('library');
 
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
-    mediaTypes: ['images'],
-    allowsEditing: Platform.select({ android: true, ios: false }),
-  });
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: ['images'] });
 });

@@ -7,24 +7,24 @@ import {
   PermissionStatus,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import type { ImagePicker, ImagePickResult } from '@/services/services';
 
+import { cropImage } from './crop-image';
 import { hasErrorCode } from './has-error-code';
 
 /** Before Android 10 the camera also requests storage access, and rejects if that is refused. */
 const PERMISSION_REJECTED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
-const PICKER_OPTIONS: ImagePickerOptions = {
-  mediaTypes: ['images'],
-  // Android crops to any rectangle. The iOS editor forces a square, which cuts lines off a page.
-  allowsEditing: Platform.OS === 'android',
-};
+// `allowsEditing` stays off: the iOS editor forces a square, which cuts lines off a page.
+const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'] };
 
 function toPickResult(result: ImagePickerResult): ImagePickResult {
   const asset = result.assets?.[0];
-  return asset ? { status: 'picked', imageUri: asset.uri } : { status: 'cancelled' };
+  if (!asset) return { status: 'cancelled' };
+  // The picker reports a width and height of 0 or -1 when the system provides none.
+  const aspectRatio = asset.width > 0 && asset.height > 0 ? asset.width / asset.height : 1;
+  return { status: 'picked', image: { imageUri: asset.uri, aspectRatio } };
 }
 
 async function takePhoto(): Promise<ImagePickResult> {
@@ -50,4 +50,6 @@ export const imagePicker: ImagePicker = {
     if (source === 'camera') return takePhoto();
     return toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS));
   },
+
+  cropImage,
 };

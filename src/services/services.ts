@@ -18,16 +18,30 @@ export interface TextRecognizer {
 
 export type ImageSource = 'camera' | 'library';
 
+export interface PickedImage {
+  imageUri: string;
+  /** Width divided by height, after the EXIF orientation is applied. */
+  aspectRatio: number;
+}
+
+/** The edges of a rectangle, as fractions (0..1) of the width and height of the upright image. */
+export interface CropRegion {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export type ImagePickResult =
-  | { status: 'picked'; imageUri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; image: PickedImage } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface ImagePicker {
   /** Resolves to whether the user has refused access to `source`. It shows no prompt. */
   isPermissionDenied(source: ImageSource): Promise<boolean>;
-  /** Requests the permission that `source` needs, and lets the user pick and crop an image. */
+  /** Requests the permission that `source` needs, and lets the user pick an image. */
   pickImage(source: ImageSource): Promise<ImagePickResult>;
+  /** Writes `region` of the image to a temporary file, and resolves to the URI of that file. */
+  cropImage(imageUri: string, region: CropRegion): Promise<string>;
 }
 
 export type ExportMimeType = 'application/pdf' | 'image/png' | 'application/zip';
