@@ -1,0 +1,1 @@
+export { PhotoScanScreen as default } from '@/features/photo-scan/photo-scan-screen';

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CropRegion } from '@/services/services';
+import { useServices } from '@/services/services-context';
+import { BottomBar } from '@/ui/bottom-bar';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { Text } from '@/ui/text';
+import { TextButton } from '@/ui/text-button';
+
+import { CropArea } from './crop-area';
+import { FULL_REGION } from './crop-geometry';
+import { scanPhoto, type Scan } from './scan-photo';
+import { useBackAction } from './use-back-action';
+import type { Photo } from './use-photo-picker';
+
+interface CropStepProps {
+  photo: Photo;
+  onChangeRegion: (region: CropRegion) => void;
+  onPickAgain: () => void;
+  onScanned: (scan: Scan | null) => void;
+  onBack: () => void;
+}
+
+export function CropStep({
+  photo,
+  onChangeRegion,
+  onPickAgain,
+  onScanned,
+  onBack,
+}: CropStepProps): ReactElement {
+  const { t } = useTranslation(['photoScan', 'common']);
+  const services = useServices();
+  const { image, region, source } = photo;
+  const scanning = useMutation({ mutationFn: () => scanPhoto(services, image.imageUri, region) });
+  const hasFailed = scanning.isError || scanning.data === null;
+  useBackAction(onBack);
+
+  function changeRegion(newRegion: CropRegion): void {
+    scanning.reset();
+    onChangeRegion(newRegion);
+  }
+
+  const resetButton = !isEqual(region, FULL_REGION) && (
+    <TextButton
+      text={t('crop.reset')}
+      isDisabled={scanning.isPending}
+      onPress={() => changeRegion(FULL_REGION)}
+    />
+  );
+  const footer = (
+    <BottomBar>
+      <Button
+        variant="secondary"
+        label={t(`pickAgain.${source}`)}
+        isDisabled={scanning.isPending}
+        onPress={onPickAgain}
+        className="min-w-24"
+      />
+      <Button
+        label={t(hasFailed ? 'common:retry' : 'crop.recognize')}
+        isBusy={scanning.isPending}
+        // A callback passed to `mutate` is dropped on unmount, which ignores a late result.
+        onPress={() => scanning.mutate(undefined, { onSuccess: onScanned })}
+        className="flex-1"
+      />
+    </BottomBar>
+  );
+  return (
+    <Screen header={<ScreenHeader title={t('title')} action={resetButton} />} footer={footer}>
+      <CropArea
+        image={image}
+        region={region}
+        isEnabled={!scanning.isPending}
+        onChange={changeRegion}
+      />
+      <View className="min-h-[68px] justify-center px-4 pb-3">
+        {hasFailed ? (
+          <Notice variant="error" message={t(scanning.isError ? 'crop.failed' : 'crop.noText')} />
+        ) : (
+          <Text tone="textMuted" aria-live="polite" className="text-center">
+            {t(scanning.isPending ? 'crop.recognizing' : 'crop.hint')}
+          </Text>
+        )}
+      </View>
+    </Screen>
+  );
+}
