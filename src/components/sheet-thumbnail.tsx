@@ -10,6 +10,8 @@ import { getSheet } from '@/storage/sheets/get-sheet';
 import type { SheetSummary } from '@/storage/sheets/list-sheet-summaries';
 import { Icon } from '@/ui/icon';
 
+export const THUMBNAIL_QUERY_KEY = ['thumbnail'];
+
 const BORDER_WIDTH = 1;
 const CACHE_TIME_MS = 30_000;
 
@@ -27,7 +29,7 @@ export const SheetThumbnail = memo(function SheetThumbnail({
   const { contentDatabase, userDatabase } = useDatabases();
   // The key changes with each save of this sheet, so other writes need not invalidate it.
   const { data: thumbnail, isPending } = useQuery({
-    queryKey: ['thumbnail', sheet.id, sheet.updatedAt],
+    queryKey: [...THUMBNAIL_QUERY_KEY, sheet.id, sheet.updatedAt],
     queryFn: async () => {
       const result = await getSheet(userDatabase, sheet.id);
       return result.status === 'found' ? loadThumbnail(contentDatabase, result.sheet) : null;

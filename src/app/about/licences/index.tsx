@@ -1,0 +1,1 @@
+export { LicenceListScreen as default } from '@/features/settings/licence-list-screen';
