@@ -20,6 +20,8 @@ type TextAndReadings = [text: string, readings: string[]];
 
 /** The least frequency of the project's own phrases, which are common in school text. */
 const MIN_OWN_FREQUENCY = 500;
+/** Keeps the table small. */
+const MIN_EXCEPTION_FREQUENCY = 4;
 /** A shorter clause of verse can occur in prose by chance, with other readings. */
 const MIN_CLAUSE_LENGTH = 3;
 
@@ -54,18 +56,41 @@ function readPhraseList(): { text: string; character: string; reading: string }[
   });
 }
 
+/** Whether `phrase` overrides a default reading, and pinyin-pro reads it the same way. */
+function isConfirmedException(text: string, phrase: Phrase, phrases: Map<string, Phrase>): boolean {
+  const isException = [...text].some(
+    (character, index) =>
+      !'一不'.includes(character) && phrase.readings[index] !== phrases.get(character)?.readings[0],
+  );
+  return isException && getPinyin(text) === phrase.readings.join(' ');
+}
+
 /**
- * Merges the modern dictionary, the verse, the lessons' word tables and the phrase list. A later
- * source overrides the readings of an earlier one. The complete dictionary, whose words have less
- * reliable readings, supplies only frequencies and the single characters that the modern one lacks.
+ * Returns the modern dictionary with two additions from `completeDictionary`, whose readings are
+ * less reliable: the single characters that it lacks, and the confirmed exceptions.
  */
-export function readPhrases(): [string, Phrase][] {
+function mergeDictionaries(completeDictionary: Map<string, Phrase>): Map<string, Phrase> {
   const phrases = readDictionary('modern');
-  const completeDictionary = readDictionary('complete');
   for (const character of listCoveredCharacters()) {
     const entry = phrases.get(character) ?? completeDictionary.get(character);
     if (entry) phrases.set(character, entry);
   }
+  for (const [text, phrase] of completeDictionary) {
+    const isCandidate = phrase.readings.length > 1 && phrase.frequency >= MIN_EXCEPTION_FREQUENCY;
+    if (isCandidate && !phrases.has(text) && isConfirmedException(text, phrase, phrases)) {
+      phrases.set(text, phrase);
+    }
+  }
+  return phrases;
+}
+
+/**
+ * Merges the dictionaries, the verse, the lessons' word tables and the phrase list. A later source
+ * overrides the readings of an earlier one.
+ */
+export function readPhrases(): [string, Phrase][] {
+  const completeDictionary = readDictionary('complete');
+  const phrases = mergeDictionaries(completeDictionary);
 
   function addPhrase([text, readings]: TextAndReadings): void {
     const frequency = Math.max(MIN_OWN_FREQUENCY, completeDictionary.get(text)?.frequency ?? 0);

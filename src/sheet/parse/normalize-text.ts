@@ -3,7 +3,7 @@ import { unifyRadicals } from './unify-radicals';
 
 const LINE_BREAK = /[\r\v\f\u0085\u2028\u2029]/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\0-\x08\x0E-\x1F\x7F-\x9F\uFFFC]/gu;
-const LONE_SURROGATE = /^[\uD800-\uDFFF]$/;
+const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 /** NFKC would change the meaning of these: 2² to 22, ① to 1, … to three full stops, ㊗ to 祝. */
 const EXEMPT_FROM_NFKC = /[\p{No}\p{Extended_Pictographic}\u20E3…]/u;
 /** ASCII and the basic block of ideographs, which need no normalisation. */
@@ -11,7 +11,6 @@ const PLAIN = /^[\n -~\u4E00-\u9FFF]$/;
 
 function normalizeGrapheme(grapheme: string): string {
   if (PLAIN.test(grapheme) || EXEMPT_FROM_NFKC.test(grapheme)) return grapheme;
-  if (LONE_SURROGATE.test(grapheme)) return '\uFFFD';
   return unifyRadicals(grapheme)
     .replace(INVISIBLE, '')
     .replace('ɑ', 'a')
@@ -34,6 +33,7 @@ export function collapseWhitespace(text: string): string {
  */
 export function normalizeText(text: string): string {
   const unifiedText = text
+    .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : '\uFFFD'))
     .replace(LINE_BREAK, '\n')
     .replace(/([a-zａ-ｚ])[‘’ʼ´`′](?=[a-zａ-ｚ\u00C0-\u0251])/gi, "$1'");
   return collapseWhitespace(

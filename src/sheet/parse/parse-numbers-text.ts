@@ -9,6 +9,8 @@ const THOUSANDS = /(?:^|[^\d,.])(\d{1,2}(?:,\d{3})+|\d+(?:,\d{3})*,0\d\d)(?![\d,
 const SEPARATOR = /[\s,;、]+|[。.](?=\s|$)/;
 /** A number after `= ` is an answer, unless it starts the next sum. */
 const SPACE_BEFORE_ANSWER = /= (?=-?[\d.]+(?![-+×÷\d.]))/g;
+/** In `3+4=5+6=`, the second equals sign shows that 5 is not an answer. */
+const UNSPACED_NEXT_SUM = /=(?=[\d.]+[-+×÷][-+×÷\d.]+=)/g;
 
 function unifyOperators(text: string): string {
   return text
@@ -28,6 +30,7 @@ function splitTokens(text: string): string[] {
     .replace(/ ?([-+×÷]) ?/g, '$1')
     .replace(/ =/g, '=')
     .replace(SPACE_BEFORE_ANSWER, '=')
+    .replace(UNSPACED_NEXT_SUM, '= ')
     .split(SEPARATOR);
 }
 

@@ -1,7 +1,6 @@
 import { isHanCharacter } from '@/pinyin/han-characters';
 
 import { normalizeText } from './normalize-text';
-import { splitGraphemes } from './split-graphemes';
 
 /**
  * Returns typed `text` with only the first occurrence of each Han character. Everything else stays
@@ -9,10 +8,10 @@ import { splitGraphemes } from './split-graphemes';
  */
 export function removeDuplicateCharacters(text: string): string {
   const seenCharacters = new Set<string>();
-  return splitGraphemes(text)
-    .filter((grapheme) => {
-      if (!isHanCharacter(grapheme)) return true;
-      const character = normalizeText(grapheme);
+  return [...text]
+    .filter((typedCharacter) => {
+      if (!isHanCharacter(typedCharacter)) return true;
+      const character = normalizeText(typedCharacter);
       const isFirst = !seenCharacters.has(character);
       seenCharacters.add(character);
       return isFirst;

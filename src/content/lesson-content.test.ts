@@ -1,0 +1,32 @@
+import { createLessonContent, getLessonTitle, listLessonCharacters } from './lesson-content';
+import { getLesson } from './lessons';
+import { openContentDatabase } from '../../scripts/content/open-content-database';
+
+let lesson;
+beforeAll(async () => {
+  lesson = await getLesson(await openContentDatabase(), '2024-g2-s1-u1-reading-1');
+});
+
+test('the default content is the write characters with their stored readings', () => {
+  expect(createLessonContent(lesson)).toMatchObject({
+    text: '两 条 哪 宽 那 短 孩 成',
+    readings: ['liǎng', 'tiáo', 'nǎ', 'kuān', 'nà', 'duǎn', 'hái', 'chéng'],
+  });
+});
+
+test('the content holds the word table', () => {
+  expect(createLessonContent(lesson).words[0]).toEqual({ text: '妈妈', readings: ['mā', 'ma'] });
+});
+
+test('the content holds the chosen and the added characters', () => {
+  const characters = [listLessonCharacters(lesson).recognise[8], { text: '永', pinyin: 'yǒng' }];
+
+  expect(createLessonContent(lesson, characters)).toMatchObject({
+    text: '教 永',
+    readings: ['jiāo', 'yǒng'],
+  });
+});
+
+test('the title is the lesson title', () => {
+  expect(getLessonTitle(lesson)).toBe('小蝌蚪找妈妈');
+});
