@@ -1,0 +1,1 @@
+export { TextbookScreen as default } from '@/features/textbook/textbook-screen';

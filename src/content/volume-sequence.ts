@@ -1,0 +1,15 @@
+import type { VolumeKey } from './current-lesson';
+
+export const GRADES = [1, 2, 3, 4, 5, 6] as const;
+export const SEMESTERS = [1, 2] as const;
+
+export interface VolumeChoice {
+  grade: number;
+  semester: (typeof SEMESTERS)[number];
+}
+
+/** Returns null after the last volume. */
+export function getNextVolume({ grade, semester }: VolumeKey): VolumeChoice | null {
+  if (semester === 1) return { grade, semester: 2 };
+  return grade < GRADES.length ? { grade: grade + 1, semester: 1 } : null;
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryView } from '@/components/query-view';
+import type { CurrentLesson } from '@/content/current-lesson';
+import { formatVolume } from '@/i18n/format-textbook';
+import { useCurrentLesson } from '@/queries/use-current-lesson';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { TextButton } from '@/ui/text-button';
+
+import { NextLesson } from './next-lesson';
+import { VolumeFinished, VolumeInvitation } from './volume-prompts';
+
+function CardBody({ currentLesson }: { currentLesson: CurrentLesson | null }): ReactElement {
+  if (!currentLesson) return <VolumeInvitation />;
+  const { lesson, isVolumeFinished } = currentLesson;
+  return isVolumeFinished ? <VolumeFinished volume={lesson} /> : <NextLesson lesson={lesson} />;
+}
+
+export function TextbookCard(): ReactElement {
+  const { t } = useTranslation('home');
+  const query = useCurrentLesson();
+  const volume = query.data?.lesson;
+  return (
+    <Card className="min-h-48 px-4 pb-4 pt-1">
+      <View className="min-h-11 flex-row items-center justify-between gap-3">
+        <Text role="heading" size="caption" tone="accent" isBold className="flex-1">
+          {t('textbook.title')}
+          {volume && ` · ${formatVolume(volume)}`}
+        </Text>
+        {volume && (
+          <TextButton
+            text={t('textbook.chooseLesson')}
+            tone="textMuted"
+            trailingIcon={ChevronRight}
+            onPress={() => router.navigate('/textbook')}
+          />
+        )}
+      </View>
+      <QueryView query={query}>
+        {(currentLesson) => <CardBody currentLesson={currentLesson} />}
+      </QueryView>
+    </Card>
+  );
+}
