@@ -84,7 +84,7 @@ export function VolumePicker({ volume, edition, onChange }: VolumePickerProps): 
             tone={isEarlierEdition ? 'accent' : 'text'}
             isBold={isEarlierEdition}
           >
-            {t(`edition.${edition}`)}
+            {t(isEarlierEdition ? 'edition.earlier' : 'edition.revised')}
           </Text>
           {` · ${t('edition.hint')}`}
         </Text>

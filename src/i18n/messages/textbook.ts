@@ -7,8 +7,8 @@ export const textbook = defineMessages({
     semester: { label: 'Semester', first: 'Semester 1', second: 'Semester 2' },
     volume: '{{grade}}, {{semester}}',
     edition: {
-      2024: '2024 edition',
-      2019: 'Earlier edition (2019)',
+      revised: '2024 edition',
+      earlier: 'Earlier edition (2019)',
       hint: 'If your book differs, change the characters in a lesson.',
     },
     lessonNumber: {
@@ -80,8 +80,8 @@ export const textbook = defineMessages({
     semester: { label: '学期', first: '上册', second: '下册' },
     volume: '{{grade}}{{semester}}',
     edition: {
-      2024: '统编版（2024 修订）',
-      2019: '统编版旧版（2019）',
+      revised: '统编版（2024 修订）',
+      earlier: '统编版旧版（2019）',
       hint: '与课本不同时，可在课文里增删生字',
     },
     lessonNumber: {
