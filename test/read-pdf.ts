@@ -15,13 +15,13 @@ const TOKEN_PATTERN = /<<.*?>>|\[.*?\]|\S+/g;
 const OPERATOR_PATTERN = /^[a-z]+$/i;
 
 /** In millimetres from the top left corner of the page. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** What one marked-content sequence paints. */
-export interface PdfMark {
+interface PdfMark {
   role: string;
   text: string;
   /** `#RRGGBB` */
@@ -33,13 +33,13 @@ export interface PdfMark {
   subpaths: Point[][];
 }
 
-export interface PdfPage {
+interface PdfPage {
   widthPt: number;
   heightPt: number;
   marks: PdfMark[];
 }
 
-export interface Pdf {
+interface Pdf {
   title: string | undefined;
   printScaling: string | undefined;
   pages: PdfPage[];

@@ -13,14 +13,14 @@ export interface PdfProgress {
   pageCount: number;
 }
 
-export interface PdfOptions {
+interface PdfOptions {
   /** Stored in the document's metadata. */
   title: string;
   /** Called after each page. */
   onProgress?: (progress: PdfProgress) => void;
 }
 
-export type PdfResult =
+type PdfResult =
   | { status: 'ok'; bytes: Uint8Array; pageCount: number }
   | { status: 'tooManyPages'; sheetIndex: number };
 

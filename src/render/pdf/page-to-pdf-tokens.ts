@@ -9,7 +9,7 @@ import type { PaintOperator } from './outline-to-pdf-path';
 export const POINTS_PER_MM = 72 / 25.4;
 
 /** Returns the operator that invokes the form XObject of `outline`, such as `/1f Do`. */
-export type GetFormInvocation = (outline: Outline, paintOperator: PaintOperator) => string;
+type GetFormInvocation = (outline: Outline, paintOperator: PaintOperator) => string;
 
 const formatColor = memoize((color: string): string =>
   [1, 3, 5].map((index) => round(parseInt(color.slice(index, index + 2), 16) / 255, 3)).join(' '),

@@ -14,7 +14,7 @@ const APP_NAME = '习字帖 Handwriting Practice';
 const FORM_ENTRIES = ['/Subtype/Form/BBox[-2048 -2048 20480 2048]'];
 const OBJECTS_PER_TICK = 4000;
 
-export interface PdfWriter {
+interface PdfWriter {
   addPage(page: Page): void;
   save(): Promise<Uint8Array>;
 }

@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 const INITIAL_CAPACITY = 64 * 1024;
 
 /** Turns ASCII tokens into bytes, with a space after each. */
-export type EncodeTokens = (tokens: readonly string[]) => Uint8Array;
+type EncodeTokens = (tokens: readonly string[]) => Uint8Array;
 
 /**
  * Returns an encoder that converts each distinct token once. Pages repeat most of their tokens,

@@ -6,7 +6,7 @@ import type { Shape } from '../page/page';
 /** The coordinates x0, y0, x1, y1, … of connected line segments. */
 export type Polyline = readonly number[];
 
-export interface Bounds {
+interface Bounds {
   minX: number;
   minY: number;
   maxX: number;

@@ -5,7 +5,7 @@ import { PEN_PATTERN_IDS, type PenPatternId } from '../sheet-content';
 import { CELL_UNITS } from './grid-outlines';
 import { createLineOutline, type Polyline } from './outline';
 
-export interface PenPattern {
+interface PenPattern {
   id: PenPatternId;
   level: 1 | 2 | 3;
   /** In the range 1..7, from basic to advanced. */

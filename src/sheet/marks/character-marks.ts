@@ -8,6 +8,19 @@ const EM_BOUNDS = { minX: 0, minY: 0, maxX: EM_UNITS, maxY: EM_UNITS };
 /** Keeps a comma in a narrow box at about the size that it has in a cell of its own. */
 const MIN_FITTED_UNITS = EM_UNITS / 4;
 
+const joinedGlyphs = new WeakMap<HanGlyph, HanGlyph>();
+
+/** Returns `glyph` as a single outline, whose identity is stable. */
+export function joinStrokes(glyph: HanGlyph): HanGlyph {
+  const joinedGlyph = joinedGlyphs.get(glyph) ?? {
+    ...glyph,
+    outlines: [glyph.outlines.reduce((joined, stroke) => joined.concat(stroke), [])],
+    hasStrokeOrder: false,
+  };
+  joinedGlyphs.set(glyph, joinedGlyph);
+  return joinedGlyph;
+}
+
 export function createCharacterMarks(
   { box, character, ink, fit }: CharacterElement,
   glyph: HanGlyph,

@@ -1,12 +1,12 @@
 import type { HanGlyph, LatinFaces } from '../glyph';
 import type { FontFamily } from '../layout';
-import { createCharacterMarks } from './character-marks';
+import { createCharacterMarks, joinStrokes } from './character-marks';
 import { createLabelMarks } from './label-marks';
 import { createStrokeStepMarks } from './stroke-step-marks';
 import type { Mark, MarkRole } from '../page/page';
 import { isMark, type PageElement } from '../page/page-element';
 
-export type HanGlyphsByFamily = ReadonlyMap<FontFamily, ReadonlyMap<string, HanGlyph>>;
+type HanGlyphsByFamily = ReadonlyMap<FontFamily, ReadonlyMap<string, HanGlyph>>;
 
 const NO_GLYPHS: ReadonlyMap<string, HanGlyph> = new Map();
 const ASCII_PATTERN = /[ -~]/g;
@@ -34,6 +34,7 @@ function drawElement(
   element: PageElement,
   hanGlyphs: HanGlyphsByFamily,
   latinFaces: LatinFaces,
+  hasStrokeSteps: boolean,
 ): Mark[] {
   if (isMark(element)) return [element];
   const kaiGlyphs = hanGlyphs.get('kai') ?? NO_GLYPHS;
@@ -46,7 +47,9 @@ function drawElement(
     }
     case 'character': {
       const glyph = hanGlyphs.get(element.fontFamily)?.get(element.character);
-      return glyph ? createCharacterMarks(element, glyph) : [];
+      if (!glyph) return [];
+      // A PDF stores each outline once: cells share the strokes of the steps, or else need just one.
+      return createCharacterMarks(element, hasStrokeSteps ? glyph : joinStrokes(glyph));
     }
   }
 }
@@ -72,6 +75,11 @@ export function drawElements(
   hanGlyphs: HanGlyphsByFamily,
   latinFaces: LatinFaces,
 ): Mark[] {
-  const marks = elements.flatMap((element) => drawElement(element, hanGlyphs, latinFaces));
+  const hasStrokeSteps = elements.some(
+    (element) => !isMark(element) && element.kind === 'strokeSteps',
+  );
+  const marks = elements.flatMap((element) =>
+    drawElement(element, hanGlyphs, latinFaces, hasStrokeSteps),
+  );
   return sortIntoLayers(marks.filter((mark) => mark.shapes.length > 0));
 }

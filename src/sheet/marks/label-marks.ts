@@ -25,7 +25,7 @@ interface LabelGlyph {
   isHan: boolean;
 }
 
-export interface LabelFonts {
+interface LabelFonts {
   hanGlyphs: ReadonlyMap<string, HanGlyph>;
   latinFace: LatinFace;
 }

@@ -10,7 +10,7 @@ const RED = '#D9483B';
 const GUIDE_OPACITY = 0.55;
 const UNUSED_CELL_OPACITY = 0.3;
 
-export interface Palette {
+interface Palette {
   border: string;
   guide: string;
   unusedCell: string;

@@ -5,7 +5,7 @@ import { PAPER_SIZES } from './page-frame';
 import type { Pagination } from './paginate-sheet';
 
 /** A page whose elements still need their Han glyphs. */
-export interface PageComposition extends Omit<Page, 'marks'> {
+interface PageComposition extends Omit<Page, 'marks'> {
   elements: PageElement[];
 }
 

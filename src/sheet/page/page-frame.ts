@@ -33,7 +33,7 @@ export function getMaxColumnCount({ paper, cellSizeMm }: Layout): number {
 }
 
 /** Returns the horizontal extent of a centred row of `columnCount` cells. */
-export function getRowExtent(layout: Layout, columnCount: number): Pick<Box, 'xMm' | 'widthMm'> {
+function getRowExtent(layout: Layout, columnCount: number): Pick<Box, 'xMm' | 'widthMm'> {
   const widthMm = columnCount * layout.cellSizeMm;
   return { xMm: (PAPER_SIZES[layout.paper].widthMm - widthMm) / 2, widthMm };
 }
