@@ -7,11 +7,13 @@ interface ScreenProps {
   header?: ReactNode;
   /** A `BottomBar`, which stays above the keyboard. */
   footer?: ReactNode;
+  /** Fills a tablet's width instead of the centred column. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, the keyboard, and a centred column on a tablet. */
-export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+export function Screen({ header, footer, isFullWidth, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -24,7 +26,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         keyboardVerticalOffset={footer ? -insets.bottom : 0}
         style={{ flex: 1 }}
       >
-        <View className="w-full max-w-content flex-1 self-center">
+        <View className={`w-full flex-1 self-center ${isFullWidth ? '' : 'max-w-content'}`}>
           {header}
           <View className="flex-1">{children}</View>
         </View>
