@@ -13,7 +13,7 @@ export interface PdfProgress {
   pageCount: number;
 }
 
-interface PdfOptions {
+export interface PdfOptions {
   /** Stored in the document's metadata. */
   title: string;
   /** Called after each page. */
