@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { difference, union } from 'es-toolkit';
+import { isSubset, union } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import type { ContentDatabase } from '@/content/content-database';
 import { createTextContent } from '@/content/text-content';
 import type { ParseResult } from '@/sheet/parse/parse-result';
 import { parseText, type TextContent, type TextKind } from '@/sheet/parse/parse-text';
@@ -25,8 +27,27 @@ export interface TextContentState {
   isSubmitting: boolean;
 }
 
-function listRemovedCharacters(result: ParseResult | undefined): string[] {
-  return result && 'removedCharacters' in result ? result.removedCharacters : [];
+interface TypedText {
+  kind: TextKind;
+  text: string;
+}
+
+interface Lookup extends TypedText {
+  result: ParseResult<TextContent>;
+}
+
+async function lookUpText(database: ContentDatabase, input: TypedText): Promise<Lookup> {
+  return { ...input, result: await createTextContent(database, input.kind, input.text) };
+}
+
+function listRemovedCharacters(result: ParseResult): string[] {
+  return 'removedCharacters' in result ? result.removedCharacters : [];
+}
+
+/** Only a lookup finds characters in no typeface. They stay listed while the next one runs. */
+function listRemainingRemovals(lookup: Lookup | undefined, { kind, text }: TypedText): string[] {
+  if (lookup?.kind !== kind) return [];
+  return listRemovedCharacters(lookup.result).filter((character) => text.includes(character));
 }
 
 /** Parses `text` while it is typed, then adds readings and glyph coverage from the database. */
@@ -44,43 +65,42 @@ export function useTextContent(
     [deferredInput],
   );
 
-  const lookupInput = useDebouncedValue(input, LOOKUP_DELAY_MS);
-  const { data: lookup } = useContentQuery(
-    ['textContent', lookupInput],
-    async (database) => ({
-      ...lookupInput,
-      result: await createTextContent(database, lookupInput.kind, lookupInput.text),
-    }),
+  const debouncedInput = useDebouncedValue(input, LOOKUP_DELAY_MS);
+  const query = useContentQuery(
+    ['textContent', debouncedInput],
+    (database) => lookUpText(database, debouncedInput),
     { keepsPreviousData: true, cacheTimeMs: 0 },
   );
-  const completeResult = lookup?.kind === kind && lookup.text === text ? lookup.result : undefined;
-  // Only the lookup finds characters in no typeface. They stay listed while the next one runs.
-  const removedCharacters = completeResult
-    ? listRemovedCharacters(completeResult)
-    : union(
-        listRemovedCharacters(parsedResult),
-        listRemovedCharacters(lookup?.kind === kind ? lookup.result : undefined).filter(
-          (character) => text.includes(character),
-        ),
-      );
-
+  // Serves a submission before the query has finished, or after it has failed.
   const submission = useMutation({
-    mutationFn: async (_listedCharacters: string[]) =>
-      completeResult ?? createTextContent(contentDatabase, kind, text),
-    onSuccess: (result, listedCharacters) => {
-      // The user stays on the screen to see a removal that the notice has not named yet.
-      const isFullyListed =
-        difference(listRemovedCharacters(result), listedCharacters).length === 0;
-      if (result.status === 'ok' && isFullyListed) onSubmit(result.content);
-    },
+    mutationFn: () => lookUpText(contentDatabase, input),
     onError: () => showToast({ variant: 'error', message: t('prepareFailed') }),
   });
+  const completeResult = [query.data, submission.data].find(
+    (lookup) => lookup?.kind === kind && lookup.text === text,
+  )?.result;
+  const removedCharacters = completeResult
+    ? listRemovedCharacters(completeResult)
+    : union(listRemovedCharacters(parsedResult), listRemainingRemovals(query.data, input));
+
+  /** The user stays on the screen to see a removal that `removedCharacters` has not named yet. */
+  function submitResult(result: ParseResult<TextContent>): void {
+    if (result.status === 'ok' && isSubset(removedCharacters, result.removedCharacters)) {
+      onSubmit(result.content);
+    }
+  }
+
+  function submit(): void {
+    Keyboard.dismiss();
+    if (completeResult) submitResult(completeResult);
+    else submission.mutate(undefined, { onSuccess: ({ result }) => submitResult(result) });
+  }
 
   return {
     result: completeResult ?? parsedResult,
     isComplete: completeResult !== undefined,
     removedCharacters,
-    submit: () => submission.mutate(removedCharacters),
+    submit,
     isSubmitting: submission.isPending,
   };
 }

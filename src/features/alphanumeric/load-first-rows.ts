@@ -5,7 +5,7 @@ import type { Box, Page } from '@/sheet/page/page';
 import { createPagination } from '@/sheet/page/paginate-sheet';
 import type { SheetDefinition } from '@/sheet/sheet';
 
-const MAX_HEIGHT_MM = 90;
+const MAX_HEIGHT_MM = 135;
 const PADDING_MM = 5;
 
 /** Resolves to a page that holds only the first rows of `sheet`, and the crop around them. */

@@ -16,7 +16,7 @@ import { useLayoutSize } from '@/ui/use-layout-size';
 import { loadFirstRows } from './load-first-rows';
 
 const EXAMPLES: Record<AlphanumericMode, TextContent> = {
-  pinyin: { kind: 'pinyin', syllables: ['nǐ', 'hǎo', 'péng', 'yǒu'] },
+  pinyin: { kind: 'pinyin', syllables: ['nǐ', 'hǎo', 'chūn', 'tiān'] },
   english: { kind: 'english', lines: ['Aa', 'apple', 'Good morning!'] },
   numbers: { kind: 'numbers', lines: ['8', '5', '3 + 4 =', '6 × 7 ='], preset: null },
 };
@@ -27,7 +27,7 @@ interface RowsPreviewProps {
 }
 
 /** The first rows of the sheet, or of an example while the field has nothing to print. */
-export function RowsPreview({ mode, state }: RowsPreviewProps): ReactElement {
+export function RowsPreview({ mode, state }: RowsPreviewProps): ReactElement | null {
   const { t } = useTranslation('alphanumeric');
   const defaultLayout = useDefaultLayout();
   const { width, onLayout } = useLayoutSize();
@@ -45,17 +45,16 @@ export function RowsPreview({ mode, state }: RowsPreviewProps): ReactElement {
     // The previous rows stay while a syllable or a sum is half typed.
     { isEnabled: isDrawable || result.status === 'empty', keepsPreviousData: true, cacheTimeMs: 0 },
   );
-  const title = t(data?.isExample ? 'example' : 'preview');
+  if (!data) return null;
+  const title = t(data.isExample ? 'example' : 'preview');
   return (
     <View>
-      {data && <SectionHeader title={title} />}
-      {data && (
-        <Card accessible role="img" aria-label={`${title}: ${data.page.text}`}>
-          <View onLayout={onLayout}>
-            <MarksView marks={data.page.marks} viewBox={data.crop} width={width} />
-          </View>
-        </Card>
-      )}
+      <SectionHeader title={title} />
+      <Card accessible role="img" aria-label={`${title}: ${data.page.text}`}>
+        <View onLayout={onLayout}>
+          <MarksView marks={data.page.marks} viewBox={data.crop} width={width} />
+        </View>
+      </Card>
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { PracticeStrip } from '@/components/practice-strip';
 import { QueryView } from '@/components/query-view';
@@ -18,7 +18,7 @@ import { useContentPadding } from '@/ui/use-content-padding';
 
 import { PieceRow } from './piece-row';
 
-const ESTIMATED_ROW_HEIGHT = 74;
+const RENDERED_SCREEN_COUNT = 5;
 
 interface PieceListProps {
   collectionId?: CollectionId;
@@ -71,16 +71,14 @@ export function PieceList({ collectionId, searchText }: PieceListProps): ReactEl
         pieces.length === 0 ? (
           <NoResultsView />
         ) : (
-          <LegendList
+          <FlatList
             // A new result starts at its top.
             key={matchedText}
             data={pieces}
             keyExtractor={(piece) => piece.id}
-            estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-            recycleItems={false}
+            windowSize={RENDERED_SCREEN_COUNT}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            style={{ flex: 1 }}
             contentContainerStyle={padding}
             renderItem={({ item, index }) => (
               <CardRow isFirst={index === 0} isLast={index === pieces.length - 1}>

@@ -23,7 +23,7 @@ import { TextButton } from '@/ui/text-button';
 
 import { ExercisePicker } from './exercise-picker';
 
-/** Text that replaces a whole recognised text no longer comes from a photo. */
+/** An emptied field also resets `sourceType`, because the next text is not from the photo. */
 function setText(text: string): void {
   useFreeTextStore.setState(text === '' ? useFreeTextStore.getInitialState() : { text });
 }

@@ -10,9 +10,9 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
 const MAX_LEVEL = 3;
-const CELL_SIZE = 38;
+const CELL_SIZE = 36;
 /** The part of the row that the drawing can take. The name has the rest. */
-const DRAWING_WIDTH_FRACTION = 0.54;
+const DRAWING_WIDTH_FRACTION = 0.51;
 
 interface PatternOptionProps {
   patternId: PenPatternId;
@@ -31,7 +31,7 @@ export function PatternOption({
 }: PatternOptionProps): ReactElement {
   const { t } = useTranslation('penControl');
   const name = t(`pattern.${patternId}`);
-  const cellCount = Math.max(1, Math.floor((rowWidth * DRAWING_WIDTH_FRACTION) / CELL_SIZE - 0.1));
+  const cellCount = Math.max(1, Math.floor((rowWidth * DRAWING_WIDTH_FRACTION) / CELL_SIZE));
   return (
     <Touchable
       role="checkbox"

@@ -44,7 +44,7 @@ export const classics = defineMessages({
     search: '搜索题目、作者或诗句',
     noResults: {
       title: '没有找到',
-      message: '换题目或诗句里的几个字试试，也可以自己输入。',
+      message: '换几个字试试，也可以自己输入。',
       openFreeText: '去自由输入',
     },
     exercise: { label: '练法', passage: '整篇抄写', drill: '逐字练习' },

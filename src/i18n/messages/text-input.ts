@@ -49,7 +49,7 @@ export const textInput = defineMessages({
     cleared: '已清空',
     undo: '撤销',
     counter: '{{length}} / {{maxLength}}',
-    tooLong: '最多 {{maxLength}} 字，请删掉一些，或分成几份字帖。',
+    tooLong: '最多 {{maxLength}} 字，请分成几份字帖。',
     removed: '这些不会印在字帖上：{{characters}}',
     removedMore: '这些不会印在字帖上：{{characters}}，另有 {{count}} 个',
     prepareFailed: '没能生成字帖，输入的内容还在，请再试一次。',
