@@ -39,6 +39,7 @@ module.exports = {
           {
             configFile: false,
             presets: ['babel-preset-expo'],
+            plugins: ['@babel/plugin-transform-dynamic-import'],
           },
         ],
       },
