@@ -1,0 +1,1 @@
+export { StrokeOrderScreen as default } from '@/features/stroke-order/stroke-order-screen';

@@ -1,0 +1,133 @@
+import { useReducer, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { StrokeData } from '@/content/stroke-data';
+import {
+  createTraceSession,
+  getTotalMissCount,
+  getTraceResult,
+  isHintVisible,
+  reduceTraceSession,
+} from '@/strokes/trace-session';
+import { BottomBar } from '@/ui/bottom-bar';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { TextButton } from '@/ui/text-button';
+import { useLayoutSize } from '@/ui/use-layout-size';
+
+import { InlineDemonstration } from './inline-demonstration';
+import { ResultBoard } from './result-board';
+import { ResultSummary } from './result-summary';
+import { TraceCanvas } from './trace-canvas';
+import { TraceFeedback } from './trace-feedback';
+import { BoardFrame } from '../board/board-frame';
+import { CharacterHeading } from '../character-heading';
+import { StepStrip } from '../step-strip';
+import { useMakeSheet } from '../use-make-sheet';
+
+/** The strip shows only where the body is this much taller than wide, or on a tablet. */
+const MIN_SPARE_HEIGHT_FOR_STRIP = 190;
+const MAX_HEIGHT_WITHOUT_STRIP = 640;
+
+interface TracePracticeProps {
+  strokeData: StrokeData;
+  /** Undefined if no character follows. */
+  onNextCharacter: (() => void) | undefined;
+}
+
+/** One character's tracing and its result. Nothing scrolls vertically, so no stroke is stolen. */
+export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProps): ReactElement {
+  const { t } = useTranslation('strokeOrder');
+  const { character, strokes } = strokeData;
+  const makeSheet = useMakeSheet();
+  const [session, dispatch] = useReducer(reduceTraceSession, strokes.length, createTraceSession);
+  const [isWatching, setIsWatching] = useState(false);
+  const { width, height, onLayout } = useLayoutSize();
+  const result = getTraceResult(session);
+  const hasRoomForStrip =
+    height >= Math.min(width + MIN_SPARE_HEIGHT_FOR_STRIP, MAX_HEIGHT_WITHOUT_STRIP);
+
+  function restart(): void {
+    setIsWatching(false);
+    dispatch({ type: 'restart' });
+  }
+
+  function renderBoard(size: number): ReactElement {
+    const props = { strokeData, size };
+    if (result) return <ResultBoard {...props} missedStrokeIndexes={result.missedStrokeIndexes} />;
+    if (isWatching)
+      return <InlineDemonstration {...props} onFinished={() => setIsWatching(false)} />;
+    return (
+      <TraceCanvas
+        {...props}
+        session={session}
+        onAttempt={(verdict) => dispatch({ type: 'attempt', verdict })}
+      />
+    );
+  }
+
+  const headerAction = result ? (
+    onNextCharacter && <TextButton text={t('makeSheet')} onPress={() => makeSheet(character)} />
+  ) : (
+    <TextButton text={t('trace.restart')} onPress={restart} />
+  );
+  const footer = result ? (
+    <BottomBar key="result">
+      <Button variant="secondary" label={t('result.again')} onPress={restart} className="grow" />
+      <Button
+        label={t(onNextCharacter ? 'result.nextCharacter' : 'makeSheet')}
+        onPress={onNextCharacter ?? (() => makeSheet(character))}
+        className="shrink grow"
+      />
+    </BottomBar>
+  ) : (
+    <BottomBar key="tracing">
+      <Button
+        variant="secondary"
+        label={t(isWatching ? 'trace.resume' : 'trace.watch')}
+        onPress={() => setIsWatching(!isWatching)}
+        className="flex-1"
+      />
+      <Button
+        variant="secondary"
+        label={t('trace.skip')}
+        isDisabled={isWatching || !isHintVisible(session)}
+        onPress={() => dispatch({ type: 'skip' })}
+        className="flex-1"
+      />
+    </BottomBar>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('trace.title')} action={headerAction} />}
+      footer={footer}
+    >
+      <View className="flex-1 gap-2 px-4 pb-4" onLayout={onLayout}>
+        {result ? (
+          <ResultSummary character={character} result={result} isCompact={!hasRoomForStrip} />
+        ) : (
+          <>
+            <CharacterHeading
+              strokeData={strokeData}
+              strokeIndex={session.strokeIndex}
+              detail={t('trace.missCount', { count: getTotalMissCount(session) })}
+            />
+            {hasRoomForStrip && (
+              <StepStrip
+                strokeData={strokeData}
+                currentIndex={isWatching ? null : session.strokeIndex}
+              />
+            )}
+            <View className="mt-auto">
+              <TraceFeedback session={session} isWatching={isWatching} />
+            </View>
+          </>
+        )}
+        <BoardFrame>{renderBoard}</BoardFrame>
+      </View>
+    </Screen>
+  );
+}
