@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatSheetTitle } from '@/i18n/format-sheet-title';
 import { useDatabases } from '@/queries/databases-context';
 import { useServices } from '@/services/services-context';
 import { DEFAULT_LAYOUT } from '@/sheet/layout';
@@ -23,7 +24,11 @@ export function useSendPdf(): SendPdf {
 
   return async (action, sheets, options) => {
     const result = await createPdf(contentDatabase, sheets, options);
-    if (result.status === 'tooManyPages') throw new ExportError(t('tooManyPages'));
+    if (result.status === 'tooManyPages') {
+      if (sheets.length === 1) throw new ExportError(t('tooManyPages'));
+      const title = formatSheetTitle(sheets[result.sheetIndex]?.title ?? '');
+      throw new ExportError(t('sheet:export.sheetTooLong', { title }));
+    }
 
     const fileName = createFileName(options.title, '.pdf');
     const file = await files.writeExport(fileName, 'application/pdf', result.bytes);

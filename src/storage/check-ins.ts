@@ -22,12 +22,17 @@ export interface CheckInWithSheetTitle extends CheckIn {
 
 export type UpsertCheckInResult = { status: 'saved' } | { status: 'noteTooLong' };
 
+/** Returns the length that is compared with `MAX_NOTE_LENGTH`. */
+export function countNoteLength(note: string): number {
+  return Array.from(note).length;
+}
+
 /** Creates or replaces the check-in of `checkIn.date`. The id of a deleted sheet becomes null. */
 export async function upsertCheckIn(
   database: UserDatabase,
   checkIn: CheckIn,
 ): Promise<UpsertCheckInResult> {
-  if (Array.from(checkIn.note).length > MAX_NOTE_LENGTH) return { status: 'noteTooLong' };
+  if (countNoteLength(checkIn.note) > MAX_NOTE_LENGTH) return { status: 'noteTooLong' };
 
   const date = calendarDaySchema.parse(checkIn.date);
   const fields = {
