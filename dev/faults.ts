@@ -15,6 +15,7 @@ const FAULTS = [
   'imageCrop',
   'recognition',
   'recognitionEmpty',
+  'recognitionPending',
   'openSettings',
 ] as const;
 

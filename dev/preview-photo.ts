@@ -48,7 +48,8 @@ export const previewImagePicker: ImagePicker = {
 
 export const previewTextRecognizer: TextRecognizer = {
   async recognize() {
-    await delay(RECOGNITION_DURATION_MS);
+    do await delay(RECOGNITION_DURATION_MS);
+    while (hasFault('recognitionPending'));
     throwIfFault('recognition');
     return hasFault('recognitionEmpty') ? '' : SAMPLE_LINES.join('\n');
   },

@@ -5,9 +5,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
+import { Seal } from '@/components/seal';
 import { listVolumes } from '@/content/lessons';
 import { useContentQuery } from '@/queries/use-content-query';
 import { Divider } from '@/ui/divider';
@@ -20,10 +21,8 @@ import { Text } from '@/ui/text';
 
 import { CardSection } from './card-section';
 import { EditionTable } from './edition-table';
-import darkSealImage from '../../../assets/splash-dark.png';
-import lightSealImage from '../../../assets/splash-light.png';
 
-const SEAL_SIZE = 120;
+const SEAL_SIZE = 76;
 
 interface StatementProps {
   icon: LucideIcon;
@@ -46,13 +45,12 @@ function Statement({ icon, title, message }: StatementProps): ReactElement {
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const volumesQuery = useContentQuery(['volumes'], listVolumes);
-  const sealImage = useColorScheme() === 'dark' ? darkSealImage : lightSealImage;
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <ScrollContent gap={8}>
         <View className="items-center gap-1 pb-1 pt-4">
-          <Image aria-hidden source={sealImage} style={{ width: SEAL_SIZE, height: SEAL_SIZE }} />
-          <Text size="title" isBold className="pt-2 text-center">
+          <Seal size={SEAL_SIZE} />
+          <Text size="title" isBold className="pt-3 text-center">
             {t('about.appName')}
           </Text>
           <Text tone="textMuted" className="text-center">

@@ -2,7 +2,6 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 
 import { THUMBNAIL_QUERY_KEY } from '@/components/sheet-thumbnail';
 import { useUserMutation } from '@/queries/use-user-mutation';
-import { USER_QUERY_KEY } from '@/queries/use-user-query';
 import { useServices } from '@/services/services-context';
 import { clearUserData } from '@/storage/clear-user-data';
 import { useAlphanumericStore } from '@/stores/alphanumeric-store';
@@ -25,7 +24,8 @@ function clearMemory(queryClient: QueryClient): void {
   // The Undo action of a pending toast would restore a deleted sheet.
   useToastStore.setState(useToastStore.getInitialState());
   queryClient.removeQueries({ queryKey: THUMBNAIL_QUERY_KEY });
-  queryClient.removeQueries({ queryKey: USER_QUERY_KEY, type: 'inactive' });
+  // A screen that opens later would otherwise show its cached rows until they are read again.
+  queryClient.removeQueries({ type: 'inactive' });
 }
 
 export function useClearAllData(onCleared: () => void): ClearAllData {

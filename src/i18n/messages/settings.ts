@@ -36,9 +36,6 @@ export const settings = defineMessages({
         title: 'Textbook editions',
         message:
           'Lessons follow the national Chinese textbooks (统编版). If your printing differs, add or untick characters on the lesson page.',
-        grade: 'Grade {{grade}}',
-        semester1: 'Semester 1',
-        semester2: 'Semester 2',
         edition: '{{edition}} ed.',
       },
       readings: {
@@ -86,9 +83,6 @@ export const settings = defineMessages({
       textbooks: {
         title: '教材版本',
         message: '生字依据统编版小学语文课本。与手中课本不同时，可在课文里增删生字。',
-        grade: '{{grade}} 年级',
-        semester1: '上册',
-        semester2: '下册',
         edition: '{{edition}} 版',
       },
       readings: {
