@@ -64,7 +64,7 @@ export function TextInputPanel({
         multiline
         error={error}
         counter={t('counter', { length, maxLength: MAX_TEXT_LENGTH })}
-        className={`mx-4 shrink basis-[156px] ${isExpanded ? 'grow' : ''}`}
+        className={`mx-4 shrink ${isExpanded ? 'grow basis-[156px]' : 'basis-[132px]'}`}
         {...fieldProps}
       />
       <ScrollView

@@ -28,7 +28,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
       </View>
       <View className="shrink">
         {typeof title === 'string' ? (
-          <Text role="heading" size="body" isBold numberOfLines={1}>
+          <Text role="heading" size="body" isBold numberOfLines={2} className="text-center">
             {title}
           </Text>
         ) : (

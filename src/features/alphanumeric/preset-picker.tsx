@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { NUMBER_PRESETS } from '@/sheet/sheet-content';
 import type { AlphanumericInput, AlphanumericMode, PresetId } from '@/stores/alphanumeric-store';
 import { Chip } from '@/ui/chip';
-import { SectionHeader } from '@/ui/section-header';
 import { TextButton } from '@/ui/text-button';
 
 import { createPresetText } from './create-preset-text';
@@ -29,9 +28,12 @@ export function PresetPicker({ mode, input, onChange }: PresetPickerProps): Reac
     <TextButton text={t('restoreText')} onPress={() => onChange({ typedText, preset: null })} />
   );
   return (
-    <View>
-      <SectionHeader title={t('presets')} action={restoreButton} />
-      <View role="radiogroup" aria-label={t('presets')} className="flex-row flex-wrap gap-x-2">
+    <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View
+        role="radiogroup"
+        aria-label={t('presets')}
+        className="shrink flex-row flex-wrap gap-x-2"
+      >
         {PRESET_IDS[mode].map((id) => (
           <Chip
             key={id}
@@ -41,6 +43,7 @@ export function PresetPicker({ mode, input, onChange }: PresetPickerProps): Reac
           />
         ))}
       </View>
+      {restoreButton}
     </View>
   );
 }

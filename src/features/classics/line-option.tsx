@@ -15,6 +15,7 @@ const CLAUSE_GAP = 8;
 /** Screen padding, card border, row padding and the selection mark with its gap. */
 const RESERVED_WIDTH = 2 * 16 + 2 + 2 * 12 + 22 + 10;
 const PINYIN_SIZE_PER_CELL = 0.32;
+const MIN_PINYIN_SIZE = 10;
 
 /** Returns the largest cell size at which each of `lines` fits a screen of `screenWidth`. */
 export function getLineCellSize(lines: readonly VerseLine[], screenWidth: number): number {
@@ -60,7 +61,7 @@ export const LineOption = memo(function LineOption({
                 <View key={tokenIndex} className="items-center px-px" style={{ width: cellSize }}>
                   <PinyinText
                     text={reading}
-                    size={cellSize * PINYIN_SIZE_PER_CELL}
+                    size={Math.max(MIN_PINYIN_SIZE, cellSize * PINYIN_SIZE_PER_CELL)}
                     tone="textMuted"
                   />
                 </View>

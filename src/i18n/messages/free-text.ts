@@ -13,7 +13,7 @@ export const freeText = defineMessages({
       passage: 'The text runs across the row, to trace and copy below.',
       dictation: 'Pinyin above empty cells. Separate the words with spaces.',
     },
-    usePassage: 'Use passage layout',
+    usePassage: 'Use passage',
   },
   'zh-Hans': {
     title: '自由输入',

@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const penControl = defineMessages({
   en: {
     title: 'Pen control',
-    hint: 'From basic to advanced. Pick one or more.',
+    hint: 'From basic to advanced',
     pattern: {
       horizontal: 'Horizontal lines',
       vertical: 'Vertical lines',

@@ -7,13 +7,12 @@ export const textInput = defineMessages({
     cleared: 'Text cleared',
     undo: 'Undo',
     counter: '{{length, number}} / {{maxLength, number}}',
-    tooLong:
-      'Over the limit of {{maxLength, number}} characters. Shorten the text, or split it into several sheets.',
+    tooLong: 'Over {{maxLength, number}} characters. Split the text into several sheets.',
     removed: 'Left off the sheet: {{characters}}',
     removedMore: 'Left off the sheet: {{characters}} and {{count}} more',
     prepareFailed: 'Could not prepare the sheet. Your text is still here. Please try again.',
     summary: {
-      blank: 'Type something first',
+      blank: 'Enter some text',
       tooLong: 'Text is too long',
       invalid: 'Check the text',
     },
