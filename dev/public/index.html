@@ -16,6 +16,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script defer src="/dev/index.bundle?platform=web&dev=true&hot=false&transform.routerRoot=src/app"></script>
+    <script defer src="/dev/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.routerRoot=src/app"></script>
     <!-- The body element is left unclosed: Expo inserts the production entry before its end tag. -->
 </html>
