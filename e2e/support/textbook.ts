@@ -15,3 +15,9 @@ export async function openLessonInEditor(page, lessonId = DEFAULT_LESSON_ID, sea
   await getButton(page, /^(Next|下一步)$/).click();
   await page.waitForURL(/\/editor/);
 }
+
+/** Chooses a volume on the Textbook screen, in English. */
+export async function selectVolume(page, grade, semester) {
+  await page.getByRole('radio', { name: `Grade ${grade}` }).click();
+  await page.getByRole('radio', { name: `Semester ${semester}` }).click();
+}

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { ContentDatabase } from './content-database';
@@ -31,26 +31,5 @@ export async function getLesson(
   id: string,
 ): Promise<TextbookLesson | null> {
   const [lesson] = await database.select(lessonColumns).from(lessons).where(eq(lessons.id, id));
-  return lesson ?? null;
-}
-
-/**
- * Returns the next lesson that has characters to write, which can be in the next volume.
- * Returns null after the last such lesson and for an unknown `lessonId`.
- */
-export async function getNextLesson(
-  database: ContentDatabase,
-  lessonId: string,
-): Promise<TextbookLesson | null> {
-  const currentSortIndex = database
-    .select({ sortIndex: lessons.sortIndex })
-    .from(lessons)
-    .where(eq(lessons.id, lessonId));
-  const [lesson] = await database
-    .select(lessonColumns)
-    .from(lessons)
-    .where(and(gt(lessons.sortIndex, currentSortIndex), ne(lessons.writeChars, '')))
-    .orderBy(lessons.sortIndex)
-    .limit(1);
   return lesson ?? null;
 }

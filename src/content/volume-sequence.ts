@@ -1,10 +1,13 @@
-import type { VolumeKey } from './current-lesson';
-
 export const GRADES = [1, 2, 3, 4, 5, 6] as const;
 export const SEMESTERS = [1, 2] as const;
 
-export interface VolumeChoice {
+export interface VolumeKey {
   grade: number;
+  semester: number;
+}
+
+/** A volume as the settings store it. */
+export interface VolumeChoice extends VolumeKey {
   semester: (typeof SEMESTERS)[number];
 }
 

@@ -1,5 +1,5 @@
-import type { VolumeKey } from '@/content/current-lesson';
 import type { TextbookLesson } from '@/content/lessons';
+import type { VolumeKey } from '@/content/volume-sequence';
 
 import { i18n } from './i18n';
 

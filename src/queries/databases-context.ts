@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { ContentDatabase } from '@/content/content-database';
 import type { UserDatabase } from '@/storage/user-database';
 
-interface OpenDatabases {
+export interface OpenDatabases {
   contentDatabase: ContentDatabase;
   userDatabase: UserDatabase;
 }

@@ -1,17 +1,29 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getCurrentLesson, type CurrentLesson } from '@/content/current-lesson';
+import { getLesson } from '@/content/lessons';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import { useContentQuery } from './use-content-query';
+import { useDatabases } from './databases-context';
+import { loadVolumeProgress, type CurrentLesson } from './load-volume-progress';
+import { useUserQuery } from './use-user-query';
 
-/** Returns the lesson that the user has reached. `data` is null until a volume is chosen. */
+/**
+ * Returns the lesson that the user has reached in the chosen volume, which defaults to that of the
+ * latest textbook sheet. `data` is null while there is neither.
+ */
 export function useCurrentLesson(): UseQueryResult<CurrentLesson | null> {
-  const volume = useSettingsStore((settings) => settings.textbookVolume);
+  const databases = useDatabases();
+  const chosenVolume = useSettingsStore((settings) => settings.textbookVolume);
   const lastLessonId = useSettingsStore((settings) => settings.lastLessonId);
-  return useContentQuery(
-    ['currentLesson', volume, lastLessonId],
-    (database) => getCurrentLesson(database, volume, lastLessonId),
+  return useUserQuery(
+    ['currentLesson', chosenVolume, lastLessonId],
+    async () => {
+      const volume =
+        chosenVolume ??
+        (lastLessonId && (await getLesson(databases.contentDatabase, lastLessonId)));
+      if (!volume) return null;
+      return (await loadVolumeProgress(databases, volume, lastLessonId)).current;
+    },
     { keepsPreviousData: true },
   );
 }

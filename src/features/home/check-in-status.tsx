@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Seal } from '@/components/seal';
 import { useToday } from '@/queries/use-today';
 import { useUserQuery } from '@/queries/use-user-query';
 import { getCheckIn, getStreak } from '@/storage/check-ins';
@@ -38,7 +38,7 @@ export function CheckInStatus(): ReactElement | null {
       onPress={() => router.navigate('/practice-log')}
       className={`min-h-11 shrink flex-row items-center gap-2 rounded-[22px] border py-1 pl-3 pr-3.5 ${colorClasses}`}
     >
-      <Icon icon={isCheckedIn ? CircleCheck : Stamp} tone="accent" size={18} />
+      {isCheckedIn ? <Seal size={22} /> : <Icon icon={Stamp} tone="accent" size={18} />}
       <View className="shrink">
         <Text size="caption" tone={isCheckedIn ? 'accent' : 'text'}>
           {status}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryView } from '@/components/query-view';
-import type { CurrentLesson } from '@/content/current-lesson';
 import { formatVolume } from '@/i18n/format-textbook';
+import type { CurrentLesson } from '@/queries/load-volume-progress';
 import { useCurrentLesson } from '@/queries/use-current-lesson';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScriptText } from '@/components/script-text';
-import type { VolumeKey } from '@/content/current-lesson';
-import { getNextVolume } from '@/content/volume-sequence';
+import { getNextVolume, type VolumeKey } from '@/content/volume-sequence';
 import { formatVolume } from '@/i18n/format-textbook';
 import { useUpdateSettings } from '@/queries/use-update-settings';
 import { Button } from '@/ui/button';

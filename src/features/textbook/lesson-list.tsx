@@ -1,18 +1,19 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatUnit } from '@/i18n/format-textbook';
+import type { VolumeProgress } from '@/queries/load-volume-progress';
 import { SectionHeader } from '@/ui/section-header';
 import { TextButton } from '@/ui/text-button';
 import { useContentPadding } from '@/ui/use-content-padding';
 
 import { LessonRow } from './lesson-row';
-import type { OutlineItem, UnitItem, VolumeOutline } from './volume-outline';
+import { createVolumeOutline, type OutlineItem, type UnitItem } from './volume-outline';
 
-const ESTIMATED_ROW_HEIGHT = 66;
+const ESTIMATED_ROW_HEIGHT = 56;
 
 function UnitHeader({ item }: { item: UnitItem }): ReactElement {
   const { t } = useTranslation('textbook');
@@ -45,7 +46,8 @@ function renderItem({ item }: { item: OutlineItem }): ReactElement {
   );
 }
 
-export function LessonList({ outline }: { outline: VolumeOutline }): ReactElement {
+export function LessonList({ progress }: { progress: VolumeProgress }): ReactElement {
+  const outline = useMemo(() => createVolumeOutline(progress), [progress]);
   const padding = useContentPadding();
   // Saving a sheet moves the current lesson, and the list must keep its scroll position.
   const [initialScrollIndex] = useState(outline.initialScrollIndex);

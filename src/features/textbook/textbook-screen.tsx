@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/query-view';
 import type { VolumeChoice } from '@/content/volume-sequence';
-import { useContentQuery } from '@/queries/use-content-query';
 import { useUpdateSettings } from '@/queries/use-update-settings';
+import { useVolumeProgress } from '@/queries/use-volume-progress';
 import { useSettingsStore } from '@/stores/settings-store';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 
 import { LessonList } from './lesson-list';
-import { loadVolumeOutline } from './volume-outline';
 import { VolumePicker } from './volume-picker';
 
 const FIRST_VOLUME: VolumeChoice = { grade: 1, semester: 1 };
@@ -18,15 +17,10 @@ const FIRST_VOLUME: VolumeChoice = { grade: 1, semester: 1 };
 export function TextbookScreen(): ReactElement {
   const { t } = useTranslation('textbook');
   const storedVolume = useSettingsStore((settings) => settings.textbookVolume);
-  const lastLessonId = useSettingsStore((settings) => settings.lastLessonId);
   const updateSettings = useUpdateSettings();
   // Local state, so that the picker neither waits for the settings write nor fails with it.
   const [volume, setVolume] = useState(storedVolume ?? FIRST_VOLUME);
-  const query = useContentQuery(
-    ['volumeOutline', volume, lastLessonId],
-    (database) => loadVolumeOutline(database, volume, lastLessonId),
-    { keepsPreviousData: true },
-  );
+  const query = useVolumeProgress(volume);
 
   function selectVolume(textbookVolume: VolumeChoice): void {
     setVolume(textbookVolume);
@@ -35,9 +29,13 @@ export function TextbookScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
-      <VolumePicker volume={volume} edition={query.data?.edition} onChange={selectVolume} />
+      <VolumePicker
+        volume={volume}
+        edition={query.data?.current.lesson.edition}
+        onChange={selectVolume}
+      />
       <QueryView query={query}>
-        {(outline) => <LessonList key={outline.volumeId} outline={outline} />}
+        {(progress) => <LessonList key={progress.lessons[0]?.id} progress={progress} />}
       </QueryView>
     </Screen>
   );

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExportProgress } from '@/components/export-progress';
-import type { VolumeKey } from '@/content/current-lesson';
 import type { TextbookLesson } from '@/content/lessons';
+import type { VolumeKey } from '@/content/volume-sequence';
 import { useExportJob } from '@/export/use-export-job';
 import { useSendPdf } from '@/export/use-send-pdf';
 import { formatUnit, formatVolume } from '@/i18n/format-textbook';

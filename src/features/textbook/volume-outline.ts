@@ -1,8 +1,8 @@
 import { groupBy } from 'es-toolkit';
 
-import type { ContentDatabase } from '@/content/content-database';
-import { getCurrentLesson, type CurrentLesson, type VolumeKey } from '@/content/current-lesson';
-import { listLessons, type TextbookLesson } from '@/content/lessons';
+import type { TextbookLesson } from '@/content/lessons';
+import type { VolumeKey } from '@/content/volume-sequence';
+import type { CurrentLesson, VolumeProgress } from '@/queries/load-volume-progress';
 
 /** At most this many rows precede the current lesson on screen, which fits the smallest phone. */
 const MAX_LEADING_ROW_COUNT = 3;
@@ -27,19 +27,17 @@ export interface LessonItem {
 
 export type OutlineItem = UnitItem | LessonItem;
 
-export interface VolumeOutline {
-  volumeId: string;
-  edition: TextbookLesson['edition'] | undefined;
+interface VolumeOutline {
   items: OutlineItem[];
   initialScrollIndex: number;
 }
 
-function getMarker(lesson: TextbookLesson, current: CurrentLesson | null): LessonItem['marker'] {
-  if (lesson.id !== current?.lesson.id) return null;
+function getMarker(lesson: TextbookLesson, current: CurrentLesson): LessonItem['marker'] {
+  if (lesson.id !== current.lesson.id) return null;
   return current.isVolumeFinished ? 'lastLesson' : 'nextLesson';
 }
 
-function listUnitItems(lessons: TextbookLesson[], current: CurrentLesson | null): OutlineItem[] {
+function listUnitItems(lessons: TextbookLesson[], current: CurrentLesson): OutlineItem[] {
   const [firstLesson] = lessons;
   if (!firstLesson) return [];
   const { grade, semester, unit, kind } = firstLesson;
@@ -73,19 +71,8 @@ function getInitialScrollIndex(items: readonly OutlineItem[]): number {
 }
 
 /** Returns the rows of the lesson list: each unit's heading, then its lessons. */
-export async function loadVolumeOutline(
-  database: ContentDatabase,
-  volume: VolumeKey,
-  lastLessonId: string | null,
-): Promise<VolumeOutline> {
-  const lessons = await listLessons(database, volume.grade, volume.semester);
-  const current = await getCurrentLesson(database, volume, lastLessonId);
+export function createVolumeOutline({ lessons, current }: VolumeProgress): VolumeOutline {
   const units = Object.values(groupBy(lessons, ({ unit }) => unit));
   const items = units.flatMap((unitLessons) => listUnitItems(unitLessons, current));
-  return {
-    volumeId: `${volume.grade}-${volume.semester}`,
-    edition: lessons[0]?.edition,
-    items,
-    initialScrollIndex: getInitialScrollIndex(items),
-  };
+  return { items, initialScrollIndex: getInitialScrollIndex(items) };
 }

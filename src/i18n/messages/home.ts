@@ -52,7 +52,7 @@ export const home = defineMessages({
       makeSheet: '生成本课字帖',
       invitation: {
         title: '跟着课本练字',
-        message: '统编版语文一至六年级。选好课本，每天打开就是下一课。',
+        message: '一至六年级，选好课本，打开就是下一课。',
         action: '选择课本',
       },
       finished: {

@@ -124,7 +124,7 @@ export const textbook = defineMessages({
       noWriteCharacters: '这一课没有会写的字。可以勾选会认的字，或自己加字。',
       empty: {
         title: '这一课没有生字',
-        message: '课本没有为这一课列出生字，可以加上想练的字。',
+        message: '可以把课文里想练的字加进来。',
       },
     },
     add: {

@@ -1,0 +1,201 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { getSettings } from '@/storage/settings';
+import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
+import { openUserDatabase } from '@/storage/user-database';
+import { useDraftStore } from '@/stores/draft-store';
+
+import { createFakeServices } from '../../../test/fake-services';
+import { renderApp } from '../../../test/render-app';
+
+const LESSON_URL = '/textbook/2024-g2-s1-u1-reading-1';
+const UNIT_URL = '/textbook/unit?grade=1&semester=1&unit=1';
+const UNIT_TITLES = ['金木水火土', '口耳目手足', '日月山川', '语文园地一'];
+const JOB_TIMEOUT_MS = 20_000;
+
+async function renderRoute(url) {
+  const services = await createFakeServices();
+  const connection = await services.databases.openUserConnection();
+  const database = await openUserDatabase(connection);
+  renderApp(url, services);
+  return { services, connection, database };
+}
+
+async function press(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+async function addText(text) {
+  await press('button', 'Add characters');
+  fireEvent.changeText(screen.getByLabelText('Characters to add'), text);
+  await press('button', 'Add');
+}
+
+async function runJob(name) {
+  await press('button', name);
+  await screen.findByRole('button', { name, busy: true });
+  await screen.findByRole('button', { name, busy: false }, { timeout: JOB_TIMEOUT_MS });
+}
+
+async function listTitles(database) {
+  return (await listSheetSummaries(database)).map(({ title }) => title);
+}
+
+test.each([
+  '/textbook/no-such-lesson',
+  '/textbook/unit',
+  '/textbook/unit?grade=9&semester=1&unit=1',
+  '/textbook/unit?grade=2&semester=1&unit=x',
+])('%s shows the not-found screen', async (url) => {
+  await renderRoute(url);
+
+  expect(await screen.findByText('This page does not exist.')).toBeOnTheScreen();
+});
+
+describe('the volume picker', () => {
+  test('stores the chosen volume', async () => {
+    const { database } = await renderRoute('/textbook');
+
+    await press('radio', 'Grade 3');
+    await press('radio', 'Semester 2');
+
+    await waitFor(async () =>
+      expect((await getSettings(database)).textbookVolume).toEqual({ grade: 3, semester: 2 }),
+    );
+  });
+
+  test('labels the earlier edition, even when the choice cannot be stored', async () => {
+    const { connection } = await renderRoute('/textbook');
+    await screen.findByText('2024 edition');
+    await connection.executeQuery('PRAGMA query_only = ON', []);
+
+    await press('radio', 'Grade 4');
+    await press('radio', 'Semester 2');
+
+    expect(await screen.findByText('Earlier edition (2019)')).toBeOnTheScreen();
+  });
+});
+
+describe('the lesson page', () => {
+  test('passes the ticked characters to the editor in book order', async () => {
+    await renderRoute(LESSON_URL);
+    await press('button', 'Select none: To write');
+    await press('checkbox', '蝌 kē');
+    await press('checkbox', '哪 nǎ');
+
+    await press('button', 'Next');
+
+    expect(useDraftStore.getState().draft.content).toMatchObject({
+      text: '哪 蝌',
+      readings: ['nǎ', 'kē'],
+    });
+  });
+
+  test('"Select all" ticks a whole section', async () => {
+    await renderRoute(LESSON_URL);
+
+    await press('button', 'Select all: To recognise');
+
+    expect(screen.getByText('24 characters')).toBeOnTheScreen();
+  });
+
+  test('a lesson with no write characters explains why Next is disabled', async () => {
+    await renderRoute('/textbook/2024-g1-s1-u1-literacy-1');
+
+    expect(await screen.findByText(/^This lesson has no characters to write/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
+  test('a lesson with no characters accepts added ones', async () => {
+    await renderRoute('/textbook/2024-g1-s1-u2-pinyin-1');
+
+    await addText('鹅');
+
+    expect(await screen.findByRole('checkbox', { name: '鹅 é' })).toBeChecked();
+  });
+
+  test('an addition names the added, existing and removed characters', async () => {
+    await renderRoute(LESSON_URL);
+
+    await addText('春两a');
+
+    expect(await screen.findByText(/^Added/)).toHaveTextContent(
+      'Added: 春 Already in this lesson, and ticked: 两 Left out, not printable as Chinese characters: a',
+    );
+  });
+
+  test('text without a Han character is explained and stays in the field', async () => {
+    await renderRoute(LESSON_URL);
+
+    await addText('chun');
+
+    expect(await screen.findByText(/^There are no Chinese characters/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('chun')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['longPress', undefined],
+    ['accessibilityAction', { nativeEvent: { actionName: 'showStrokeOrder' } }],
+  ])('%s on a character opens its stroke order', async (eventName, event) => {
+    await renderRoute(LESSON_URL);
+
+    fireEvent(await screen.findByRole('checkbox', { name: '条 tiáo' }), eventName, event);
+
+    expect(screen).toHavePathname('/stroke-order');
+    expect(screen).toHaveSearchParams({ character: '条', characters: '两条哪宽那短孩成' });
+  });
+});
+
+describe('the whole unit', () => {
+  test('names the lessons that it leaves out', async () => {
+    await renderRoute(UNIT_URL);
+
+    expect(
+      await screen.findByText('Left out, with no characters to write: 天地人'),
+    ).toBeOnTheScreen();
+  });
+
+  test('printing and then exporting saves each lesson once', async () => {
+    const { services, database } = await renderRoute(UNIT_URL);
+
+    await runJob('Print');
+    await runJob('Export PDF');
+
+    expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
+    expect(services.files.shareExport).toHaveBeenCalledTimes(1);
+    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+  });
+
+  test('a retry after a failed file write saves each lesson once', async () => {
+    const { services, database } = await renderRoute(UNIT_URL);
+    services.files.writeExport.mockRejectedValueOnce(new Error('ENOSPC'));
+    await runJob('Export PDF');
+    expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
+
+    await runJob('Export PDF');
+
+    expect(services.files.shareExport).toHaveBeenCalledTimes(1);
+    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+  });
+
+  test('a failed save is reported and prints nothing', async () => {
+    const { services, connection } = await renderRoute(UNIT_URL);
+    await screen.findByRole('button', { name: 'Print' });
+    await connection.executeQuery('PRAGMA query_only = ON', []);
+
+    await runJob('Print');
+
+    expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
+    expect(services.printer.printPdf).not.toHaveBeenCalled();
+  });
+
+  test('a dictation is saved beside the writing practice', async () => {
+    const { database } = await renderRoute('/textbook/unit?grade=1&semester=1&unit=2');
+    await runJob('Print');
+    await press('radio', 'Dictation');
+
+    await runJob('Print');
+
+    expect(await listTitles(database)).toEqual(['语文园地二 (Dictation)', '语文园地二']);
+  });
+});
