@@ -36,7 +36,8 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={{ flex: 1, justifyContent: 'center', pointerEvents: 'box-none' }}
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'center' }}
       >
         <View
           className="w-[88%] max-w-[400px] shrink gap-4 self-center rounded-3xl border border-border bg-background p-5"

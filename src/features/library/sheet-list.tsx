@@ -7,6 +7,7 @@ import { useToday } from '@/queries/use-today';
 import type { SheetSummary } from '@/storage/sheets/list-sheet-summaries';
 import { Button } from '@/ui/button';
 import { CardRow } from '@/ui/card-row';
+import { LIST_KEYBOARD_PROPS } from '@/ui/list-keyboard-props';
 import { ScrollContent } from '@/ui/scroll-content';
 import { StatusIcon, StatusView } from '@/ui/status-view';
 import { useContentPadding } from '@/ui/use-content-padding';
@@ -65,8 +66,7 @@ export function SheetList({
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         // A row holds the state of its swipe, which must not pass to another sheet.
         recycleItems={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...LIST_KEYBOARD_PROPS}
         style={{ flex: 1 }}
         contentContainerStyle={padding}
         renderItem={({ item, index }) => (
