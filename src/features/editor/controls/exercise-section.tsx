@@ -35,9 +35,9 @@ export function ExerciseSection({
         getValueLabel={(exercise) => t(`exercise.${exercise}`)}
         onChange={selectExercise}
       />
-      <View className="min-h-11 flex-row items-center gap-5">
+      <View className="min-h-11 flex-row items-center justify-between gap-5">
         {SWITCH_CONTROLS.filter((control) => controls.includes(control)).map((control) => (
-          <View key={control} className="flex-auto">
+          <View key={control} className="shrink">
             <SwitchRow
               label={t(control)}
               isOn={layout[control]}

@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FontFamilyPicker } from '@/components/font-family-picker';
+import { Text } from '@/ui/text';
 
 import type { SectionProps } from './section-props';
 
-export function TypefaceSection({ sheet, onLayoutChange }: SectionProps): ReactElement {
+export function TypefaceSection({ sheet: { layout }, onLayoutChange }: SectionProps): ReactElement {
+  const { t } = useTranslation('editor');
   return (
-    <FontFamilyPicker
-      value={sheet.layout.fontFamily}
-      onChange={(fontFamily) => onLayoutChange({ fontFamily })}
-    />
+    <>
+      <FontFamilyPicker
+        value={layout.fontFamily}
+        onChange={(fontFamily) => onLayoutChange({ fontFamily })}
+      />
+      <Text size="caption" tone="textMuted" className="pt-2 text-center">
+        {t(`typefaceHint.${layout.fontFamily}`)}
+      </Text>
+    </>
   );
 }

@@ -7,37 +7,30 @@ import { Text } from '@/ui/text';
 
 import { FullScreenModal } from '../full-screen-modal';
 import { PagePager, type PageSelection } from './page-pager';
+import { PageTurnButtons } from './page-turn-buttons';
 import { ZoomablePage } from './zoomable-page';
 
 export function FullScreenPreview({
   onClose,
-  onPageIndexChange,
   ...selection
 }: PageSelection & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('editor');
   const insets = useSafeAreaInsets();
   const [isZoomed, setIsZoomed] = useState(false);
-
-  function selectPage(pageIndex: number): void {
-    // Each page opens at its fitted size.
-    if (pageIndex !== selection.pageIndex) setIsZoomed(false);
-    onPageIndexChange(pageIndex);
-  }
-
   return (
     <FullScreenModal isFullWidth title={t('preview.label')} onClose={onClose}>
       <View className="flex-1 bg-surfaceMuted">
         <PagePager
           {...selection}
-          onPageIndexChange={selectPage}
           isScrollEnabled={!isZoomed}
           renderPage={(loadedPage) => <ZoomablePage {...loadedPage} onZoomChange={setIsZoomed} />}
         />
       </View>
-      <View style={{ paddingBottom: insets.bottom }}>
-        <Text size="caption" tone="textMuted" className="py-3 text-center">
+      <View className="mx-2.5 min-h-14 justify-center" style={{ marginBottom: insets.bottom }}>
+        <Text size="caption" tone="textMuted" className="px-11 text-center">
           {t('preview.zoomHint')}
         </Text>
+        <PageTurnButtons {...selection} />
       </View>
     </FullScreenModal>
   );

@@ -5,8 +5,8 @@ import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import type { Pagination } from '@/sheet/page/paginate-sheet';
 import { useLayoutSize } from '@/ui/use-layout-size';
 
+import { PageIndicator } from './page-indicator';
 import { PageLoader, type LoadedPage } from './page-loader';
-import { PageNavigation } from './page-navigation';
 
 /** Scroll offsets are rounded to pixels, so a page at rest can be this many points off. */
 const REST_TOLERANCE = 2;
@@ -81,11 +81,7 @@ export function PagePager({
           ))}
         </ScrollView>
       )}
-      <PageNavigation
-        pageIndex={pageIndex}
-        pageCount={pagination.pageCount}
-        onPageIndexChange={onPageIndexChange}
-      />
+      <PageIndicator pageNumber={pageIndex + 1} pageCount={pagination.pageCount} />
     </View>
   );
 }

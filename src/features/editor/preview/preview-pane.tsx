@@ -14,6 +14,7 @@ import { FullScreenPreview } from './full-screen-preview';
 import { OverlayButton } from './overlay-button';
 import { PageLimitView } from './page-limit-view';
 import { PagePager } from './page-pager';
+import { PageTurnButtons } from './page-turn-buttons';
 
 interface PreviewPaneProps {
   /** From `usePagination`. */
@@ -52,6 +53,7 @@ export function PreviewPane({ paginationResult, ...pageProps }: PreviewPaneProps
           </Pressable>
         )}
       />
+      <PageTurnButtons {...pagerProps} />
       <OverlayButton
         icon={Maximize}
         label={t('preview.fullScreen')}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PageView } from '@/render/page-view';
 
 import type { LoadedPage } from './page-loader';
-import { FITTED_ZOOM, panZoom, scaleZoom, type Zoom } from './zoom';
+import { FITTED_ZOOM, panZoom, scaleZoom } from './zoom';
 import { ZoomedRegion } from './zoomed-region';
 
 const DOUBLE_TAP_SCALE = 3;
@@ -33,23 +33,25 @@ export function ZoomablePage({
   const pageSize = { width: pageWidth, height: (pageWidth * page.heightMm) / page.widthMm };
   const frame = { viewport, pageSize };
 
-  function settleZoom(finalZoom: Zoom): void {
-    setSettledZoom(finalZoom);
-    onZoomChange(finalZoom.scale > 1);
-  }
+  useEffect(() => {
+    if (!isZoomed) return;
+    onZoomChange(true);
+    // Also runs when a page turn or a rotation unmounts a zoomed page.
+    return (): void => onZoomChange(false);
+  }, [isZoomed, onZoomChange]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, frame));
     })
-    .onEnd(() => scheduleOnRN(settleZoom, zoom.get()));
+    .onEnd(() => scheduleOnRN(setSettledZoom, zoom.get()));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       zoom.set(panZoom(zoom.get(), { x: changeX, y: changeY }, frame));
     })
-    .onEnd(() => scheduleOnRN(settleZoom, zoom.get()));
+    .onEnd(() => scheduleOnRN(setSettledZoom, zoom.get()));
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
@@ -58,7 +60,7 @@ export function ZoomablePage({
         ? FITTED_ZOOM
         : scaleZoom(FITTED_ZOOM, DOUBLE_TAP_SCALE, { x, y }, frame);
       zoom.set(withTiming({ ...targetZoom }, { duration: DOUBLE_TAP_DURATION_MS }));
-      scheduleOnRN(settleZoom, targetZoom);
+      scheduleOnRN(setSettledZoom, targetZoom);
     });
 
   const animatedStyle = useAnimatedStyle(() => {

@@ -68,6 +68,7 @@ export function ReadingList({ occurrences, content, onSelect }: ReadingListProps
   const padding = useContentPadding();
   return (
     <LegendList
+      testID="reading-list"
       recycleItems
       data={occurrences}
       extraData={content}
@@ -75,9 +76,11 @@ export function ReadingList({ occurrences, content, onSelect }: ReadingListProps
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       contentContainerStyle={padding}
       ListHeaderComponent={
-        <Text size="caption" tone="textMuted" className="pb-3">
-          {t('readings.hint')}
-        </Text>
+        <View className="pb-3">
+          <Text size="caption" tone="textMuted">
+            {t('readings.hint')}
+          </Text>
+        </View>
       }
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === occurrences.length - 1}>

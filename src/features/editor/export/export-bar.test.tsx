@@ -1,0 +1,151 @@
+import { printAsync } from 'expo-print';
+import { screen, waitFor } from 'expo-router/testing-library';
+import { PixelRatio, StyleSheet } from 'react-native';
+
+import { printer } from '@/device/printer';
+import { DEFAULT_LAYOUT } from '@/sheet/layout';
+
+import { buildHanContent } from '../../../../test/build-sheet';
+import { readPdf } from '../../../../test/read-pdf';
+import {
+  fireLayout,
+  openNewSheet,
+  openStoredSheet,
+  pressControl,
+  waitUntilExportable,
+} from '../../../../test/render-editor';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+
+const TWO_PAGE_CONTENT = buildHanContent({
+  text: '永'.repeat(11),
+  readings: Array(11).fill('yǒng'),
+});
+
+async function runExport(buttonName) {
+  pressControl(buttonName);
+  await waitUntilExportable();
+}
+
+function findOffscreenPage() {
+  return screen.findByTestId('offscreen-page', { includeHiddenElements: true });
+}
+
+test('two quick taps on Export PDF share one file', async () => {
+  const { services } = await openNewSheet();
+
+  pressControl('Export PDF');
+  await runExport('Export PDF');
+
+  expect(services.files.shareExport).toHaveBeenCalledTimes(1);
+});
+
+test('two quick taps on Print make one job', async () => {
+  const { services } = await openNewSheet();
+
+  pressControl('Print');
+  await runExport('Print');
+
+  expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
+});
+
+test('a print that iOS rejects as cancelled shows no error', async () => {
+  const { services } = await openNewSheet();
+  services.printer.printPdf.mockImplementation(printer.printPdf);
+  printAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_PRINT_INCOMPLETE' }));
+
+  await runExport('Print');
+
+  expect(printAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText(/^Could not/)).toBeNull();
+});
+
+test('printing saves a new sheet', async () => {
+  const { listSavedTitles } = await openNewSheet();
+
+  await runExport('Print');
+
+  expect(await listSavedTitles()).toEqual(['小蝌蚪找妈妈']);
+});
+
+test('printing does not write an unchanged saved sheet', async () => {
+  const { getSavedSheet } = await openStoredSheet();
+
+  await runExport('Print');
+
+  expect((await getSavedSheet()).updatedAt).toEqual(new Date(2027, 0, 1));
+});
+
+test('printing proceeds when the save fails', async () => {
+  const { services, setReadOnly } = await openNewSheet();
+  await setReadOnly(true);
+
+  await runExport('Print');
+
+  expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('The sheet could not be saved to the Library.')).toBeOnTheScreen();
+});
+
+test('after "Could not save file." a retry exports the edited draft', async () => {
+  const { services } = await openNewSheet();
+  services.files.writeExport.mockRejectedValueOnce(new Error('ENOSPC'));
+  pressControl('Page', 'tab');
+  pressControl('Letter', 'radio');
+  await runExport('Export PDF');
+  expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
+
+  await runExport('Export PDF');
+
+  const { pages } = await readPdf(services.files.writeExport.mock.lastCall[2]);
+  expect(pages).toMatchObject([{ widthPt: 612, heightPt: 792 }]);
+  expect(services.files.shareExport).toHaveBeenCalledTimes(1);
+});
+
+test('a title with reserved characters is kept in the PDF and made safe in its name', async () => {
+  const { services } = await openNewSheet({ title: 'a/b: <c> 100% "x" (1)\\' });
+
+  await runExport('Export PDF');
+
+  const [fileName, , bytes] = services.files.writeExport.mock.lastCall;
+  expect(fileName).toBe('a b c 100 x (1).pdf');
+  expect((await readPdf(bytes)).title).toBe('a/b: <c> 100% "x" (1)\\');
+});
+
+test.each([
+  { input: 'A4', expected: [2480, 3508] },
+  { input: 'Letter', expected: [2550, 3300] },
+])('the captured view of $input paper measures $expected pixels', async ({ input, expected }) => {
+  await openNewSheet({ layout: { ...DEFAULT_LAYOUT, paper: input } });
+
+  pressControl('Export PNG');
+
+  const { width, height } = StyleSheet.flatten((await findOffscreenPage()).props.style);
+  expect([width, height].map((size) => PixelRatio.getPixelSizeForLayoutSize(size))).toEqual(
+    expected,
+  );
+});
+
+test('"This page" shares the page in the preview', async () => {
+  const { services } = await openNewSheet({ content: TWO_PAGE_CONTENT });
+  pressControl('Next page');
+
+  pressControl('Export PNG');
+  pressControl('This page');
+  fireLayout(await findOffscreenPage());
+
+  await waitFor(() =>
+    expect(services.files.shareExport).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: '小蝌蚪找妈妈-2.png', mimeType: 'image/png' }),
+    ),
+  );
+});
+
+test('a failed capture shows "Could not save file."', async () => {
+  const { services } = await openNewSheet();
+  services.pageCapture.capturePng.mockRejectedValueOnce(new Error('Out of memory'));
+
+  pressControl('Export PNG');
+  fireLayout(await findOffscreenPage());
+
+  expect(await screen.findByText('Could not save file.')).toBeOnTheScreen();
+});
