@@ -12,7 +12,7 @@ export async function getMedians(character) {
 
 /** Returns real touch input for the tracing canvas on `page`. Points are in em-box units. */
 export async function createTouchscreen(page) {
-  const canvas = page.getByRole('img').filter({ has: page.getByTestId('ink') });
+  const canvas = page.locator('[role=img]').filter({ has: page.getByTestId('ink') });
   const session = await page.context().newCDPSession(page);
   await canvas.waitFor();
   const box = await canvas.boundingBox();

@@ -50,16 +50,20 @@ export function CharacterHeading({
           aria-valuemin={0}
           aria-valuemax={total}
           aria-valuenow={number}
+          className="flex-row items-baseline"
         >
-          <Text tone="textMuted" className="leading-[30px]">
-            <Text size="title" isBold>
-              {number}
-            </Text>
-            {`/${total} ${t('counter.unit', { count: total })}`}
+          <Text size="title" isBold>
+            {number}
           </Text>
+          <Text tone="textMuted">{`/${total} ${t('counter.unit', { count: total })}`}</Text>
         </View>
         {detail !== undefined && (
-          <Text tone="textMuted" className="leading-[30px]">{` · ${detail}`}</Text>
+          <>
+            <Text aria-hidden tone="textMuted" className="px-1.5">
+              ·
+            </Text>
+            <Text tone="textMuted">{detail}</Text>
+          </>
         )}
       </View>
     </View>

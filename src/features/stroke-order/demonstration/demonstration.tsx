@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useCallback, useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { StrokeData } from '@/content/stroke-data';
@@ -46,9 +46,10 @@ export function Demonstration({ strokeData }: { strokeData: StrokeData }): React
 
   return (
     <ScrollView
-      keyboardShouldPersistTaps="never"
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       alwaysBounceVertical={false}
-      contentContainerClassName="grow gap-2 px-4 pb-2"
+      contentContainerClassName="grow gap-2 px-4 pb-1.5"
     >
       <CharacterHeading strokeData={strokeData} strokeIndex={playback.strokeIndex} />
       <BoardFrame>
@@ -72,11 +73,13 @@ export function Demonstration({ strokeData }: { strokeData: StrokeData }): React
           </>
         )}
       </BoardFrame>
-      <StepStrip
-        strokeData={strokeData}
-        currentIndex={playback.status === 'finished' ? null : playback.strokeIndex}
-        onSelect={selectStroke}
-      />
+      <View className="my-auto">
+        <StepStrip
+          strokeData={strokeData}
+          currentIndex={playback.status === 'finished' ? null : playback.strokeIndex}
+          onSelect={selectStroke}
+        />
+      </View>
       <PlaybackControls
         playback={playback}
         dispatch={dispatch}

@@ -30,7 +30,7 @@ export function PlaybackControls({
   const { t } = useTranslation('strokeOrder');
   const isPlaying = playback.status === 'playing';
   return (
-    <View className="flex-row items-center justify-between gap-1">
+    <View className="mb-auto flex-row items-center justify-between gap-1">
       <View className="max-w-[164px] grow flex-row items-center justify-between">
         <IconButton
           icon={SkipBack}

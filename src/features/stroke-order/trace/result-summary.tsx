@@ -1,15 +1,14 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScriptText } from '@/components/script-text';
-import { useUserMutation } from '@/queries/use-user-mutation';
-import { useServices } from '@/services/services-context';
-import { insertTraceAttempt } from '@/storage/trace-attempts';
 import type { TraceResult } from '@/strokes/trace-session';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
+
+import { useSaveAttempt } from './use-save-attempt';
 
 const MIN_GOOD_FRACTION = 0.6;
 const MAX_LISTED_STROKE_COUNT = 5;
@@ -26,25 +25,6 @@ interface ResultSummaryProps {
 function getGrade({ strokesCorrect, strokesTotal }: TraceResult): keyof typeof SEAL_CHARACTERS {
   if (strokesCorrect === strokesTotal) return 'perfect';
   return strokesCorrect / strokesTotal >= MIN_GOOD_FRACTION ? 'good' : 'finished';
-}
-
-/** Saves one attempt per mount. Its id is fixed, so that a retry cannot add a second. */
-function useSaveAttempt(
-  character: string,
-  { strokesTotal, strokesCorrect, misses }: TraceResult,
-): { hasFailed: boolean; retry: () => void } {
-  const { system, clock } = useServices();
-  const [attempt] = useState(() => ({
-    id: system.createUuid(),
-    character,
-    strokesTotal,
-    strokesCorrect,
-    misses,
-    createdAt: clock.getNow(),
-  }));
-  const { mutate, isError } = useUserMutation(insertTraceAttempt, { showsErrorToast: false });
-  useEffect(() => mutate(attempt), [attempt, mutate]);
-  return { hasFailed: isError, retry: () => mutate(attempt) };
 }
 
 /** States the result, and saves it. */

@@ -10,18 +10,18 @@ import {
   isHintVisible,
   reduceTraceSession,
 } from '@/strokes/trace-session';
-import { BottomBar } from '@/ui/bottom-bar';
-import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { TextButton } from '@/ui/text-button';
 import { useLayoutSize } from '@/ui/use-layout-size';
 
 import { InlineDemonstration } from './inline-demonstration';
+import { ResultBar } from './result-bar';
 import { ResultBoard } from './result-board';
 import { ResultSummary } from './result-summary';
 import { TraceCanvas } from './trace-canvas';
 import { TraceFeedback } from './trace-feedback';
+import { TracingBar } from './tracing-bar';
 import { BoardFrame } from '../board/board-frame';
 import { CharacterHeading } from '../character-heading';
 import { StepStrip } from '../step-strip';
@@ -74,30 +74,18 @@ export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProp
     <TextButton text={t('trace.restart')} onPress={restart} />
   );
   const footer = result ? (
-    <BottomBar key="result">
-      <Button variant="secondary" label={t('result.again')} onPress={restart} className="grow" />
-      <Button
-        label={t(onNextCharacter ? 'result.nextCharacter' : 'makeSheet')}
-        onPress={onNextCharacter ?? (() => makeSheet(character))}
-        className="shrink grow"
-      />
-    </BottomBar>
+    <ResultBar
+      onAgain={restart}
+      onMakeSheet={() => makeSheet(character)}
+      onNextCharacter={onNextCharacter}
+    />
   ) : (
-    <BottomBar key="tracing">
-      <Button
-        variant="secondary"
-        label={t(isWatching ? 'trace.resume' : 'trace.watch')}
-        onPress={() => setIsWatching(!isWatching)}
-        className="flex-1"
-      />
-      <Button
-        variant="secondary"
-        label={t('trace.skip')}
-        isDisabled={isWatching || !isHintVisible(session)}
-        onPress={() => dispatch({ type: 'skip' })}
-        className="flex-1"
-      />
-    </BottomBar>
+    <TracingBar
+      isWatching={isWatching}
+      canSkip={!isWatching && isHintVisible(session)}
+      onWatchingChange={setIsWatching}
+      onSkip={() => dispatch({ type: 'skip' })}
+    />
   );
 
   return (
@@ -115,15 +103,15 @@ export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProp
               strokeIndex={session.strokeIndex}
               detail={t('trace.missCount', { count: getTotalMissCount(session) })}
             />
-            {hasRoomForStrip && (
-              <StepStrip
-                strokeData={strokeData}
-                currentIndex={isWatching ? null : session.strokeIndex}
-              />
-            )}
-            <View className="mt-auto">
-              <TraceFeedback session={session} isWatching={isWatching} />
+            <View className="my-auto">
+              {hasRoomForStrip && (
+                <StepStrip
+                  strokeData={strokeData}
+                  currentIndex={isWatching ? null : session.strokeIndex}
+                />
+              )}
             </View>
+            <TraceFeedback session={session} isWatching={isWatching} />
           </>
         )}
         <BoardFrame>{renderBoard}</BoardFrame>
