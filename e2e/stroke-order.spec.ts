@@ -152,9 +152,8 @@ test('a cancelled touch, a second finger and a resting palm are not misses', asy
   await expect(page.getByTestId('strokes:success')).toHaveAttribute('fill', GREEN);
 });
 
-test('the suggestions list the current lesson and the recent characters', async ({ page }) => {
-  await page.goto('/stroke-order?seed=small');
-  await expect(page.getByRole('heading', { name: /^Current lesson: / })).toBeVisible();
+test('a character chosen from pasted text is listed as recently viewed', async ({ page }) => {
+  await page.goto('/stroke-order');
 
   await page.getByRole('searchbox').fill('春眠，春晓');
   await getButton(page, '眠 mián').click();

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { CharacterMatch } from '@/content/characters';
+import { LIST_KEYBOARD_PROPS } from '@/ui/list-keyboard-props';
 import { SectionHeader } from '@/ui/section-header';
 import { useContentPadding } from '@/ui/use-content-padding';
 import { useLayoutSize } from '@/ui/use-layout-size';
@@ -71,8 +72,7 @@ export function CharacterGrid({
           keyExtractor={(row) => row.key}
           estimatedItemSize={ESTIMATED_ROW_HEIGHT}
           recycleItems={false}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...LIST_KEYBOARD_PROPS}
           style={{ flex: 1 }}
           contentContainerStyle={padding}
           renderItem={({ item: { section, isFirst, matches } }) => (
