@@ -36,9 +36,11 @@ export function CheckInStatus(): ReactElement | null {
     <Touchable
       label={streak ? `${status} · ${streak}` : status}
       onPress={() => router.navigate('/practice-log')}
-      className={`min-h-11 shrink flex-row items-center gap-2 rounded-[22px] border py-1 pl-3 pr-3.5 ${colorClasses}`}
+      className={`my-2 min-h-11 shrink flex-row items-center gap-2 rounded-[22px] border py-1 pl-3 pr-3.5 ${colorClasses}`}
     >
-      {isCheckedIn ? <Seal size={22} /> : <Icon icon={Stamp} tone="accent" size={18} />}
+      <View className="hidden min-[360px]:flex">
+        {isCheckedIn ? <Seal size={22} /> : <Icon icon={Stamp} tone="accent" size={18} />}
+      </View>
       <View className="shrink">
         <Text size="caption" tone={isCheckedIn ? 'accent' : 'text'}>
           {status}

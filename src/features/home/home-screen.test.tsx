@@ -107,6 +107,7 @@ test.each([
 
   fireEvent.press(await findButton(input));
 
+  await findButton('Back');
   expect(screen).toHavePathname(expected);
 });
 

@@ -28,10 +28,16 @@ export function TextbookCard(): ReactElement {
   return (
     <Card className="min-h-48 px-4 pb-4 pt-1">
       <View className="min-h-11 flex-row items-center justify-between gap-3">
-        <Text role="heading" size="caption" tone="accent" isBold className="flex-1">
-          {t('textbook.title')}
-          {volume && ` · ${formatVolume(volume)}`}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-2">
+          <Text role="heading" size="caption" tone="accent" isBold>
+            {t('textbook.title')}
+          </Text>
+          {volume && (
+            <Text size="caption" tone="accent">
+              {formatVolume(volume)}
+            </Text>
+          )}
+        </View>
         {volume && (
           <TextButton
             text={t('textbook.chooseLesson')}

@@ -55,8 +55,8 @@ export const textbook = defineMessages({
       noWriteCharacters:
         'This lesson has no characters to write. Tick some to recognise, or add your own.',
       empty: {
-        title: 'No new characters in this lesson',
-        message: 'The textbook lists none for it. Add the ones that you want to practise.',
+        title: 'No new characters here',
+        message: 'The textbook lists none for this lesson. Add the ones that you want to practise.',
       },
     },
     add: {
