@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,7 +39,10 @@ interface ExercisePickerProps {
   onChange: (exercise: Exercise) => void;
 }
 
-export function ExercisePicker({ value, onChange }: ExercisePickerProps): ReactElement {
+export const ExercisePicker = memo(function ExercisePicker({
+  value,
+  onChange,
+}: ExercisePickerProps): ReactElement {
   const { t } = useTranslation('freeText');
   return (
     <Card className="gap-2 p-2">
@@ -62,4 +65,4 @@ export function ExercisePicker({ value, onChange }: ExercisePickerProps): ReactE
       </Text>
     </Card>
   );
-}
+});
