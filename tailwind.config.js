@@ -12,7 +12,11 @@ module.exports = {
   presets: [require('nativewind/preset')],
   theme: {
     extend: {
-      colors: Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
+      colors: {
+        ...Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
+        // Tailwind's base styles give an empty field this colour, whose default fails AA contrast.
+        gray: { 400: 'var(--color-textMuted)' },
+      },
       maxWidth: { content: '720px' },
     },
   },
