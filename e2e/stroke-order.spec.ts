@@ -32,6 +32,14 @@ function listPaintedStrokes(page) {
   return page.evaluate(() => [...new Set(window.paintedStrokes)]);
 }
 
+/** Polls on every frame, because the flash fades within a second. */
+function waitForOpaqueFlash(page) {
+  return page.waitForFunction(() => {
+    const flash = document.querySelector('[data-testid=miss-flash]');
+    return flash && Number(getComputedStyle(flash).opacity) > 0.9;
+  });
+}
+
 async function openTrace(page, character) {
   await page.goto(`/trace?character=${character}`);
   return { touchscreen: await createTouchscreen(page), medians: await getMedians(character) };
@@ -85,7 +93,7 @@ test('acceptance 7: the first stroke in the wrong direction flashes red and coun
 }) => {
   const { touchscreen, medians } = await openTrace(page, '永');
 
-  await touchscreen.draw([...medians[0]].reverse());
+  await Promise.all([waitForOpaqueFlash(page), touchscreen.draw([...medians[0]].reverse())]);
 
   await expect(page.getByTestId('miss-flash').locator('path')).toHaveAttribute('stroke', RED);
   await expect(page.getByText('1 miss', { exact: true })).toBeVisible();

@@ -59,6 +59,21 @@ describe('search', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test("a character of the current lesson opens with the lesson's list", async () => {
+    await updateSettings(userDatabase, { textbookVolume: { grade: 2, semester: 1 } });
+    renderApp('/stroke-order', services);
+    const layoutEvent = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
+    fireEvent(await screen.findByTestId('character-grid'), 'layout', layoutEvent);
+    fireEvent(await screen.findByTestId('character-list'), 'layout', layoutEvent);
+    await screen.findByText('Current lesson: 小蝌蚪找妈妈');
+    for (const row of screen.getAllByTestId('character-row')) fireEvent(row, 'layout', layoutEvent);
+    await advanceTime(500);
+
+    await pressButton('条 tiáo');
+
+    expect(screen).toHaveSearchParams({ character: '条', characters: '两条哪宽那短孩成' });
+  });
+
   test('one typed character opens its demonstration', async () => {
     await searchFor(' “永” ');
 
