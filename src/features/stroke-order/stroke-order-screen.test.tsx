@@ -14,6 +14,9 @@ import { failContentReads, pressControl } from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
 import { drawStrokes, layOutBoard } from '../../../test/stroke-board';
 
+// The mock ends every animation at once; the library itself follows the fake timers.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
 const UNAVAILABLE_MESSAGE = 'Stroke order not available for this character.';
 const TAP = [[500, 500]];
 
@@ -95,6 +98,14 @@ describe('demonstration', () => {
     await openBoard('/stroke-order?character=永');
 
     expect(screen.getByRole('radio', { name: '2×' })).toBeChecked();
+  });
+
+  test('playback continues to the next stroke', async () => {
+    await openBoard('/stroke-order?character=永');
+
+    await advanceTime(1300);
+
+    expect(screen.getByLabelText('Stroke 2 of 5')).toBeOnTheScreen();
   });
 
   test('pause holds the current stroke', async () => {
