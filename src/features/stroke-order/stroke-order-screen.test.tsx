@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { getStrokeData } from '@/content/stroke-data';
 import { updateSettings } from '@/storage/settings';
@@ -67,9 +68,10 @@ describe('search', () => {
     renderApp('/stroke-order', services);
     const layoutEvent = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
     fireEvent(await screen.findByTestId('character-grid'), 'layout', layoutEvent);
-    fireEvent(await screen.findByTestId('character-list'), 'layout', layoutEvent);
+    fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', layoutEvent);
     await screen.findByText('Current lesson: 小蝌蚪找妈妈');
-    for (const row of screen.getAllByTestId('character-row')) fireEvent(row, 'layout', layoutEvent);
+    // LegendList ignores presses until each of its rows has reported a layout.
+    for (const tile of screen.getAllByRole('button')) fireEvent(tile, 'layout', layoutEvent);
     await advanceTime(500);
 
     await pressButton('条 tiáo');

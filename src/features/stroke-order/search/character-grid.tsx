@@ -67,7 +67,6 @@ export function CharacterGrid({
     <View testID="character-grid" className="flex-1" onLayout={onLayout}>
       {columnCount > 0 && (
         <LegendList
-          testID="character-list"
           data={listRows(sections, columnCount)}
           extraData={tileSize}
           keyExtractor={(row) => row.key}
@@ -77,7 +76,7 @@ export function CharacterGrid({
           style={{ flex: 1 }}
           contentContainerStyle={padding}
           renderItem={({ item: { section, isFirst, matches } }) => (
-            <View testID="character-row" className="pb-3">
+            <View className="pb-3">
               {isFirst && <SectionHeader title={section.title} />}
               <View className="flex-row" style={{ gap: TILE_GAP }}>
                 {matches.map((match) => (
