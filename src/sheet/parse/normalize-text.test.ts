@@ -32,3 +32,7 @@ test.each([
 ])('countTextLength(%j) is %i', (input, expected) => {
   expect(countTextLength(input)).toBe(expected);
 });
+
+test('maps the radicals ⺟ and ⻳ to their ideographs', () => {
+  expect(normalizeText('⺟⻳')).toBe('母龟');
+});
