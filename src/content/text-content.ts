@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { joinErhua } from '@/pinyin/erhua';
 import { listHanCharacters } from '@/pinyin/han-characters';
 import { countTextLength } from '@/sheet/parse/count-text-length';
@@ -38,7 +40,7 @@ async function createPinyinContent(
   const pinyinText = text.replace(/\p{Script=Han}+/gu, (clause) => {
     // A character with no reading stays in the text, so that the parser removes and names it.
     const syllables = [...clause].map((character) => readings.shift() || character);
-    return ` ${joinErhua(syllables).join(' ')} `;
+    return ` ${compact(joinErhua(syllables)).join(' ')} `;
   });
   return parsePinyinText(pinyinText);
 }

@@ -1,4 +1,4 @@
-import { ERHUA_READING } from '@/pinyin/erhua';
+import { joinErhua } from '@/pinyin/erhua';
 import { isHanCharacter } from '@/pinyin/han-characters';
 
 import type { AnnotatedText } from '../sheet-content';
@@ -35,15 +35,8 @@ export function listHanTokens(annotatedText: AnnotatedText): readonly HanToken[]
 
 /** Moves the `r` of each erhua 儿 to the syllable before it: huì r becomes huìr and nothing. */
 export function moveErhuaReadings(tokens: readonly HanToken[]): HanToken[] {
-  return tokens.map((token, index) => {
-    if (token.reading === ERHUA_READING && tokens[index - 1]?.reading) {
-      return { ...token, reading: '' };
-    }
-    if (token.reading && tokens[index + 1]?.reading === ERHUA_READING) {
-      return { ...token, reading: token.reading + ERHUA_READING };
-    }
-    return token;
-  });
+  const readings = joinErhua(tokens.map(({ reading }) => reading));
+  return tokens.map((token, index) => ({ ...token, reading: readings[index] ?? '' }));
 }
 
 /** Returns the non-empty runs of `tokens` between separators. */
