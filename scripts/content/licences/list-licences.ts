@@ -86,13 +86,14 @@ export function listFontLicences(): LicenceEntry[] {
   }));
 }
 
-/** Returns the app's direct runtime dependencies, except those credited as data. */
+/** Returns the app's direct runtime dependencies. */
 export function listLibraryLicences(): LicenceEntry[] {
   const { dependencies } = readJsonFile(
     path.join(PROJECT_DIRECTORY, 'package.json'),
     z.object({ dependencies: z.record(z.string(), z.string()) }),
   );
-  return Object.keys(dependencies)
-    .filter((packageName) => !DATA_PACKAGE_NAMES.includes(packageName))
-    .map((packageName) => ({ ...readPackageLicence(packageName), category: 'library' }));
+  return Object.keys(dependencies).map((packageName) => ({
+    ...readPackageLicence(packageName),
+    category: 'library',
+  }));
 }
