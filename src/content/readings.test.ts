@@ -28,6 +28,12 @@ test.each([
   ['有3只', 'yǒu zhī'],
   ['銀行 長大', 'yín háng zhǎng dà'],
   ['𬨎测试', 'yóu cè shì'],
+  ['获得了', 'huò dé le'],
+  ['渐渐地，天黑了', 'jiàn jiàn de tiān hēi le'],
+  ['太长了', 'tài cháng le'],
+  ['拉着手', 'lā zhe shǒu'],
+  ['全国都有', 'quán guó dōu yǒu'],
+  ['姓单 单老师', 'xìng shàn shàn lǎo shī'],
 ])('reads %s as %s', async (text, expected) => {
   expect((await listReadings(database, text)).join(' ')).toBe(expected);
 });

@@ -1,7 +1,9 @@
+import { findCollocationReading } from './collocations';
 import { isHanCharacter } from './han-characters';
 import { type Lexicon, simplifyCharacters } from './lexicon';
 import { findRuleReading } from './reading-rules';
 import { segmentText } from './segment-text';
+import { findSurnameReading } from './surnames';
 import { getSandhiReading } from './tone-sandhi';
 import { getTone, NEUTRAL_TONE } from './tones';
 
@@ -23,6 +25,15 @@ function getContext(characters: readonly string[], index: number): string {
   return `${before.join('')}_${after.join('')}`;
 }
 
+/** Returns null if the dictionary's default reading of the single-character word applies. */
+function findContextReading(character: string, context: string): string | null {
+  return (
+    findSurnameReading(character, context) ??
+    findCollocationReading(character, context) ??
+    findRuleReading(character, context)
+  );
+}
+
 function listSyllables(
   clause: string,
   characters: readonly string[],
@@ -37,7 +48,7 @@ function listSyllables(
     wordCharacters.forEach((character, offset) => {
       const index = syllables.length;
       const reading =
-        (isPhrase ? null : findRuleReading(character, getContext(characters, index))) ??
+        (isPhrase ? null : findContextReading(character, getContext(characters, index))) ??
         readings[offset] ??
         getCitationReading(typedCharacters[index] ?? character, lexicon);
       syllables.push({

@@ -2,7 +2,7 @@ import { getTone, NEUTRAL_TONE } from './tones';
 
 /** In each pattern, `_` stands for 一 or 不 in its clause. */
 const YI_AS_NUMBER =
-  /[第初十零〇之期周一]_|[二三四五六七八九]_(?![个只条张])|_([一二三四五六七八九零〇]|十|年级|月|号|班|楼|等[奖于]|[加减乘除是和]|.?到[二三四五六七八九十一])|月_日|[加减乘除于]_$/;
+  /[第初十零〇之期周一]_|^万_|[二三四五六七八九]_(?![个只条张])|_([一二三四五六七八九零〇]|十|年级|月|号|班|楼|单元|等[奖于]|[加减乘除是和]|.?到[二三四五六七八九十一])|月_日|[加减乘除于]_$/;
 /** Between two copies of a verb: 试一试, 去不去. The 一 of 一步一步 is not. */
 const INSIDE_REPETITION = /(?:^|[^一不])(.)_\1/;
 

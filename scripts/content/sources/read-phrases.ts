@@ -56,6 +56,12 @@ function readPhraseList(): { text: string; character: string; reading: string }[
   });
 }
 
+/** Returns the dictionary words that in school text are usually two adjacent words: 大城, 家种. */
+function readExcludedPhrases(): string[] {
+  const listPath = path.join(CONTENT_DIRECTORY, 'readings/excluded-phrases.json');
+  return readJsonFile(listPath, z.string()).split(' ');
+}
+
 /** Whether `phrase` overrides a default reading, and pinyin-pro reads it the same way. */
 function isConfirmedException(text: string, phrase: Phrase, phrases: Map<string, Phrase>): boolean {
   const isException = [...text].some(
@@ -91,6 +97,7 @@ function mergeDictionaries(completeDictionary: Map<string, Phrase>): Map<string,
 export function readPhrases(): [string, Phrase][] {
   const completeDictionary = readDictionary('complete');
   const phrases = mergeDictionaries(completeDictionary);
+  for (const text of readExcludedPhrases()) phrases.delete(text);
 
   function addPhrase([text, readings]: TextAndReadings): void {
     const frequency = Math.max(MIN_OWN_FREQUENCY, completeDictionary.get(text)?.frequency ?? 0);
@@ -100,8 +107,9 @@ export function readPhrases(): [string, Phrase][] {
   [...readVerseClauses(), ...readLessonWords()].forEach(addPhrase);
   for (const { text, character, reading } of readPhraseList()) {
     const draftReadings = phrases.get(text)?.readings ?? getPinyin(text, { type: 'array' });
-    // A phrase never starts with a neutral tone: 看看 is kàn kan.
-    const firstIndex = getTone(reading) === NEUTRAL_TONE ? 1 : 0;
+    // Only the second syllable of a reduplication is neutral: 看看 is kàn kan.
+    const isReduplication = text.startsWith(character.repeat(2));
+    const firstIndex = isReduplication && getTone(reading) === NEUTRAL_TONE ? 1 : 0;
     const readings = zip([...text], draftReadings).map(([other, draftReading], index) =>
       other === character && index >= firstIndex ? reading : draftReading,
     );
