@@ -1,11 +1,12 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import type { HanGlyph, LatinFace, LatinFaces } from '@/sheet/glyph';
+import type { HanGlyph, LatinFace, LatinFaces, LatinGlyph, Outline } from '@/sheet/glyph';
 import type { FontFamily } from '@/sheet/layout';
 
 import type { ContentDatabase } from './content-database';
 import { isOneOf } from './is-one-of';
 import { LATIN_X_HEIGHTS } from './latin-metrics';
+import { decodeOutlines } from './outline-codec';
 import { hanGlyphs, latinGlyphs } from './schema';
 
 export interface GlyphCoverage {
@@ -93,18 +94,34 @@ export async function getGlyphCoverage(
   };
 }
 
+/** Decodes the outline on first use: a sheet draws few of a face's glyphs, and pagination none. */
+function createLatinGlyph(advanceWidth: number, outlineBytes: Uint8Array): LatinGlyph {
+  let outline: Outline | undefined;
+  return {
+    advanceWidth,
+    get outline() {
+      outline ??= decodeOutlines(outlineBytes)[0] ?? [];
+      return outline;
+    },
+  };
+}
+
 async function selectLatinFace(
   database: ContentDatabase,
   face: keyof LatinFaces,
 ): Promise<LatinFace> {
-  const rows = await database.select().from(latinGlyphs).where(eq(latinGlyphs.face, face));
+  const rows = await database
+    .select({
+      character: latinGlyphs.character,
+      advanceWidth: latinGlyphs.advanceWidth,
+      outlineBytes: sql<Uint8Array>`${latinGlyphs.outlines}`,
+    })
+    .from(latinGlyphs)
+    .where(eq(latinGlyphs.face, face));
   return {
     xHeight: LATIN_X_HEIGHTS[face],
     glyphs: new Map(
-      rows.map(({ character, advanceWidth, outlines: [outline = []] }) => [
-        character,
-        { outline, advanceWidth },
-      ]),
+      rows.map((row) => [row.character, createLatinGlyph(row.advanceWidth, row.outlineBytes)]),
     ),
   };
 }

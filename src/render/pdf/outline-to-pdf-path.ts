@@ -17,12 +17,15 @@ function writeInteger(bytes: Uint8Array, startIndex: number, integer: number): n
   let index = startIndex;
   if (integer < 0) bytes[index++] = MINUS_CODE;
   const value = integer < 0 ? -integer : integer;
-  // `| 0` truncates, and is much faster than Math.trunc on Hermes.
-  if (value >= 10_000) bytes[index++] = ZERO_CODE + ((value / 10_000) | 0);
-  if (value >= 1000) bytes[index++] = ZERO_CODE + (((value / 1000) | 0) % 10);
-  if (value >= 100) bytes[index++] = ZERO_CODE + (((value / 100) | 0) % 10);
-  if (value >= 10) bytes[index++] = ZERO_CODE + (((value / 10) | 0) % 10);
-  bytes[index++] = ZERO_CODE + (value % 10);
+  // On Hermes, `| 0` is much faster than Math.trunc, and a subtraction is faster than `%`.
+  const tens = (value / 10) | 0;
+  const hundreds = (value / 100) | 0;
+  const thousands = (value / 1000) | 0;
+  if (thousands >= 10) bytes[index++] = ZERO_CODE + ((thousands / 10) | 0);
+  if (thousands > 0) bytes[index++] = ZERO_CODE + (thousands % 10);
+  if (hundreds > 0) bytes[index++] = ZERO_CODE + hundreds - 10 * thousands;
+  if (tens > 0) bytes[index++] = ZERO_CODE + tens - 10 * hundreds;
+  bytes[index++] = ZERO_CODE + value - 10 * tens;
   bytes[index++] = SPACE_CODE;
   return index;
 }

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/map';
+
 import type { HanGlyph, LatinFaces } from '../glyph';
 import type { FontFamily } from '../layout';
 import { createCharacterMarks, joinStrokes } from './character-marks';
@@ -30,11 +32,26 @@ export function listRequiredGlyphs(elements: readonly PageElement[]): Map<FontFa
   return charactersByFamily;
 }
 
+/** A PDF stores each outline once, so a glyph is one outline unless steps need its strokes. */
+function joinGlyphsWithoutSteps(
+  hanGlyphs: HanGlyphsByFamily,
+  elements: readonly PageElement[],
+): HanGlyphsByFamily {
+  const stepCharacters = new Set<string>();
+  for (const element of elements) {
+    if (!isMark(element) && element.kind === 'strokeSteps') stepCharacters.add(element.character);
+  }
+  return mapValues(new Map(hanGlyphs), (glyphs) =>
+    mapValues(new Map(glyphs), (glyph) =>
+      stepCharacters.has(glyph.character) ? glyph : joinStrokes(glyph),
+    ),
+  );
+}
+
 function drawElement(
   element: PageElement,
   hanGlyphs: HanGlyphsByFamily,
   latinFaces: LatinFaces,
-  hasStrokeSteps: boolean,
 ): Mark[] {
   if (isMark(element)) return [element];
   const kaiGlyphs = hanGlyphs.get('kai') ?? NO_GLYPHS;
@@ -47,9 +64,7 @@ function drawElement(
     }
     case 'character': {
       const glyph = hanGlyphs.get(element.fontFamily)?.get(element.character);
-      if (!glyph) return [];
-      // A PDF stores each outline once: cells share the strokes of the steps, or else need just one.
-      return createCharacterMarks(element, hasStrokeSteps ? glyph : joinStrokes(glyph));
+      return glyph ? createCharacterMarks(element, glyph) : [];
     }
   }
 }
@@ -75,11 +90,7 @@ export function drawElements(
   hanGlyphs: HanGlyphsByFamily,
   latinFaces: LatinFaces,
 ): Mark[] {
-  const hasStrokeSteps = elements.some(
-    (element) => !isMark(element) && element.kind === 'strokeSteps',
-  );
-  const marks = elements.flatMap((element) =>
-    drawElement(element, hanGlyphs, latinFaces, hasStrokeSteps),
-  );
+  const pageGlyphs = joinGlyphsWithoutSteps(hanGlyphs, elements);
+  const marks = elements.flatMap((element) => drawElement(element, pageGlyphs, latinFaces));
   return sortIntoLayers(marks.filter((mark) => mark.shapes.length > 0));
 }
