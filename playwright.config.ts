@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { DEV_PORT, PRODUCTION_PORT, usesRunningServer } from './e2e/support/servers';
 import { findChromiumPath } from './scripts/chromium/find-chromium-path';
-
-const port = process.env.PREVIEW_PORT ?? '8099';
-const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -14,13 +12,13 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  globalSetup: './e2e/support/build-preview-bundle.ts',
+  globalSetup: './e2e/support/start-preview.ts',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts' },
   ],
   use: {
-    baseURL,
+    baseURL: `http://localhost:${usesRunningServer ? DEV_PORT : PRODUCTION_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
@@ -29,10 +27,9 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
-    url: `${baseURL}/status`,
-    // PREVIEW_PORT names a server that is already running.
-    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    command: `npm run dev -- --port ${DEV_PORT}`,
+    url: `http://localhost:${DEV_PORT}/status`,
+    reuseExistingServer: usesRunningServer,
     timeout: 300_000,
     env: { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
   },

@@ -1,8 +1,11 @@
 import { getButton, setFaults } from './support/app';
+import { BUNDLE_TIMEOUT_MS, DEV_PORT } from './support/servers';
 import { expect, test } from './support/test';
 
-test('the preview loads the dev entry and not the production entry', async ({ page }) => {
-  await page.goto('/');
+test('npm run dev serves the app from the dev entry alone', async ({ page }) => {
+  test.setTimeout(BUNDLE_TIMEOUT_MS);
+  await page.goto(`http://localhost:${DEV_PORT}`);
+  await page.getByRole('tablist').waitFor({ timeout: BUNDLE_TIMEOUT_MS });
 
   const scriptPaths = await page
     .locator('script[src]')
