@@ -6,25 +6,27 @@ import { build } from 'esbuild';
 const RUNTIME_GLOBALS_PATH = path.join(__dirname, 'runtime-globals.js');
 
 /** Returns a module that calls the entry's default export and prints the outcome as one JSON line. */
-function createMainModule(entryPath: string, input: unknown): string {
+function createMainModule(entryPath: string): string {
   return `
     import ${JSON.stringify(RUNTIME_GLOBALS_PATH)};
     import runEntry from ${JSON.stringify(path.resolve(entryPath))};
 
-    Promise.resolve(JSON.parse(${JSON.stringify(JSON.stringify(input))}))
+    Promise.resolve(JSON.parse(inputJson))
       .then(runEntry)
       .then((result) => print(JSON.stringify({ status: 'fulfilled', result: result ?? null })))
       .catch((error) => print(JSON.stringify({ status: 'rejected', stack: String(error?.stack ?? error) })));
   `;
 }
 
-/** Returns one script, in the syntax of Hermes 0.12, that runs `entryPath` on `input`. */
-export async function bundleForHermes(entryPath: string, input: unknown): Promise<string> {
+/** Returns one script, in the syntax of Hermes 0.12, that runs `entryPath` on the global `inputJson`. */
+export async function bundleForHermes(entryPath: string): Promise<string> {
   const { outputFiles } = await build({
-    stdin: { contents: createMainModule(entryPath, input), resolveDir: __dirname },
+    stdin: { contents: createMainModule(entryPath), resolveDir: __dirname },
     bundle: true,
     write: false,
     format: 'iife',
+    // Metro evaluates the whole of each imported module.
+    treeShaking: false,
     // Metro's resolution order for a native platform.
     platform: 'neutral',
     mainFields: ['react-native', 'browser', 'main'],

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { bundleForHermes } from './bundle-for-hermes';
@@ -14,15 +15,13 @@ const HERMES_PATH = path.join(
 );
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
-/**
- * Compiles to bytecode first, as a release build does. The commands run in a shell, and end with
- * `exit` to make it fork, because a direct child of Node inherits Node's peak RSS on Linux.
- */
-const HERMES_COMMAND = [
-  '"$HERMES_PATH" -O -w -emit-binary -out bundle.hbc bundle.js',
-  '"$HERMES_PATH" -gc-print-stats bundle.hbc',
-  'exit 0',
-].join(' && ');
+/** A release build runs bytecode too. */
+const COMPILE_COMMAND = '"$HERMES_PATH" -O -w -emit-binary -out bundle.hbc bundle.js';
+/** `exit` makes the shell fork, because a direct child of Node inherits Node's peak RSS on Linux. */
+const RUN_COMMAND = '"$HERMES_PATH" -gc-print-stats bundle.hbc && exit 0';
+
+const execAsync = promisify(exec);
+const getBundle = memoize(bundleForHermes);
 
 const outcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('fulfilled'), result: z.unknown() }),
@@ -58,22 +57,31 @@ function parsePeakMemoryBytes(gcStatistics: string): number {
   return z.coerce.number().parse(/"Peak RSS": (\d+)/.exec(gcStatistics)?.[1]);
 }
 
-/** Runs the default export of `entryPath` on the Hermes VM. Rejects if the entry throws. */
-export async function runOnHermes({ entryPath, input }: HermesRequest): Promise<HermesRun> {
-  const script = await bundleForHermes(entryPath, input);
-  const workingDirectory = await mkdtemp(path.join(tmpdir(), 'hermes-'));
+/** Compiles `request` once. Each call of `run` executes it in a new process. */
+export async function withHermesProgram<Result>(
+  { entryPath, input }: HermesRequest,
+  callback: (run: () => Promise<HermesRun>) => Promise<Result>,
+): Promise<Result> {
+  const inputDeclaration = `var inputJson = ${JSON.stringify(JSON.stringify(input))};\n`;
+  const script = inputDeclaration + (await getBundle(entryPath));
+  const cwd = await mkdtemp(path.join(tmpdir(), 'hermes-'));
+  const options = { cwd, env: { ...process.env, HERMES_PATH }, maxBuffer: MAX_OUTPUT_BYTES };
   try {
-    await writeFile(path.join(workingDirectory, 'bundle.js'), script);
-    const { stdout, stderr } = await promisify(exec)(HERMES_COMMAND, {
-      cwd: workingDirectory,
-      env: { ...process.env, HERMES_PATH },
-      maxBuffer: MAX_OUTPUT_BYTES,
+    await writeFile(path.join(cwd, 'bundle.js'), script);
+    await execAsync(COMPILE_COMMAND, options);
+    return await callback(async () => {
+      const { stdout, stderr } = await execAsync(RUN_COMMAND, options);
+      return {
+        result: parseResult(stdout, entryPath),
+        peakMemoryBytes: parsePeakMemoryBytes(stderr),
+      };
     });
-    return {
-      result: parseResult(stdout, entryPath),
-      peakMemoryBytes: parsePeakMemoryBytes(stderr),
-    };
   } finally {
-    await rm(workingDirectory, { recursive: true });
+    await rm(cwd, { recursive: true });
   }
+}
+
+/** Runs the default export of `entryPath` on the Hermes VM. Rejects if the entry throws. */
+export function runOnHermes(request: HermesRequest): Promise<HermesRun> {
+  return withHermesProgram(request, (run) => run());
 }

@@ -4,7 +4,7 @@ import Svg, { Path, Rect, type PathProps } from 'react-native-svg';
 import { PAPER_COLOR } from '@/sheet/marks/palette';
 import type { Box, Mark } from '@/sheet/page/page';
 
-import { translatedOutlineToSvgPath } from './outline-to-svg-path';
+import { shapesToSvgPath } from './outline-to-svg-path';
 
 interface MarksViewProps {
   marks: readonly Mark[];
@@ -32,14 +32,11 @@ function getTestId({ role, text, fontFamily }: Mark): string {
 }
 
 function renderMark(mark: Mark, index: number): ReactElement {
-  const pathData = mark.shapes
-    .map(({ outline, offsetX, offsetY }) => translatedOutlineToSvgPath(outline, offsetX, offsetY))
-    .join('');
   return (
     <Path
       key={index}
       testID={getTestId(mark)}
-      d={pathData}
+      d={shapesToSvgPath(mark.shapes)}
       transform={[mark.scaleX, 0, 0, mark.scaleY, mark.xMm, mark.yMm]}
       {...getPaintProps(mark)}
     />

@@ -1,5 +1,6 @@
 import { COMMAND_POINT_COUNTS } from '@/sheet/geometry/outline';
 import { PathCommand, type Outline } from '@/sheet/glyph';
+import type { Shape } from '@/sheet/page/page';
 
 /** Indexed by `PathCommand`. */
 const RELATIVE_COMMANDS = ['m', 'l', 'q', 'c', 'z'];
@@ -56,4 +57,10 @@ export function translatedOutlineToSvgPath(
   const relativePath = relativePaths.get(outline) ?? formatRelativePath(outline);
   relativePaths.set(outline, relativePath);
   return `M${startX + offsetX} ${startY + offsetY}${relativePath}`;
+}
+
+export function shapesToSvgPath(shapes: readonly Shape[]): string {
+  return shapes
+    .map(({ outline, offsetX, offsetY }) => translatedOutlineToSvgPath(outline, offsetX, offsetY))
+    .join('');
 }

@@ -8,7 +8,7 @@ import {
 } from './compare-strokes';
 import { getDistance, getMeanDistance, getPoint, type Polyline } from './polyline';
 
-// Lengths and distances are in em-box units. After a change, run `npm run bench:matcher`.
+// Lengths and distances are in em-box units. After a change, run `npm run bench -- matcher`.
 
 /** A tap stays within this distance of its first point. Lower is more lenient. */
 const MAX_TAP_RADIUS = 22;
