@@ -18,3 +18,8 @@ export async function receiveDownload(page, startExport) {
   const [download] = await Promise.all([page.waitForEvent('download'), startExport()]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+/** Starts the page's clock at noon on Monday, 11 January 2027. Call it before `page.goto`. */
+export function startClock(page) {
+  return page.clock.setSystemTime(new Date(2027, 0, 11, 12));
+}
