@@ -9,7 +9,7 @@ export const textbook = defineMessages({
     edition: {
       revised: '2024 edition',
       earlier: 'Earlier edition (2019)',
-      hint: 'If your book differs, change the characters in a lesson.',
+      hint: 'Edit a lesson if your book differs.',
     },
     lessonNumber: {
       reading: 'Lesson {{lessonNo}}',
