@@ -40,12 +40,14 @@ export const CharacterCells = memo(function CharacterCells({
   // One point of margin keeps the outer half of the border inside the view.
   const margin = CELL_UNITS / cellSize;
   const viewWidth = characters.length * CELL_UNITS + 2 * margin;
+  const viewHeight = CELL_UNITS + 2 * margin;
+  const width = characters.length * cellSize;
   return (
     <View aria-hidden>
       <Svg
-        width={characters.length * cellSize}
-        height={cellSize}
-        viewBox={`${-margin} ${-margin} ${viewWidth} ${CELL_UNITS + 2 * margin}`}
+        width={width}
+        height={(width * viewHeight) / viewWidth}
+        viewBox={`${-margin} ${-margin} ${viewWidth} ${viewHeight}`}
       >
         <GridLines
           gridType={gridType}

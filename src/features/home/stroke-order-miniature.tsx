@@ -20,11 +20,14 @@ export function StrokeOrderMiniature({ cellSize }: MiniatureProps): ReactElement
   const strokePaths = useHanGlyphs(CHARACTER)?.get(CHARACTER)?.outlines.map(outlineToSvgPath) ?? [];
   const cellCount = ACTIVE_STROKE_INDEXES.length;
   const margin = CELL_UNITS / cellSize;
+  const viewWidth = cellCount * CELL_UNITS + 2 * margin;
+  const viewHeight = CELL_UNITS + 2 * margin;
+  const width = cellCount * cellSize;
   return (
     <Svg
-      width={cellCount * cellSize}
-      height={cellSize}
-      viewBox={`${-margin} ${-margin} ${cellCount * CELL_UNITS + 2 * margin} ${CELL_UNITS + 2 * margin}`}
+      width={width}
+      height={(width * viewHeight) / viewWidth}
+      viewBox={`${-margin} ${-margin} ${viewWidth} ${viewHeight}`}
     >
       <GridLines gridType="field" cellSize={cellSize} cellCount={cellCount} />
       {ACTIVE_STROKE_INDEXES.map((strokeIndex, cellIndex) => (
