@@ -1,11 +1,11 @@
 import { getButton } from '../support/app';
 
 export default {
-  settings: async (page, t) => {
+  tab: async (page, t) => {
     await page.goto('/settings');
     await page.getByText(t('settings:sheetDefaults')).waitFor();
   },
-  'settings-clear-data': async (page, t) => {
+  'clear-data': async (page, t) => {
     await page.goto('/settings');
     await getButton(page, t('settings:clear.action')).click();
     await getButton(page, t('settings:clear.confirm')).waitFor();

@@ -33,7 +33,7 @@ export function CropArea({ image, ...overlayProps }: CropAreaProps): ReactElemen
       {imageSize.width > 0 && (
         <View style={{ padding: OVERLAY_MARGIN }}>
           <Image
-            alt={t('photo')}
+            accessible
             aria-label={t('photo')}
             source={{ uri: image.imageUri }}
             resizeMode="stretch"

@@ -58,7 +58,7 @@ export function ReviewStep({ scan, onBack }: { scan: Scan; onBack: () => void })
       <View className="flex-1 gap-3 px-4 pb-3">
         <View className="flex-1 overflow-hidden rounded-2xl bg-surfaceMuted">
           <Image
-            alt={t('photo')}
+            accessible
             aria-label={t('photo')}
             source={{ uri: scan.imageUri }}
             resizeMode="contain"

@@ -27,7 +27,7 @@ export const photoScan = defineMessages({
     },
     photo: 'Your photo',
     crop: {
-      hint: 'Drag the corners to keep only the text you want.',
+      hint: 'Drag the corners to frame the text.',
       reset: 'Reset',
       recognize: 'Read text',
       recognizing: 'Reading the text on this device…',
