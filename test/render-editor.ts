@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSheet } from '@/storage/sheets/get-sheet';
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';

@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+/** The first PDF export waits for Metro to bundle the PDF library. */
+const DOWNLOAD_TIMEOUT_MS = 90_000;
+
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
@@ -15,7 +18,10 @@ export function setFaults(page, faults) {
 
 /** Runs `startExport` and returns the file that the app shares. */
 export async function receiveDownload(page, startExport) {
-  const [download] = await Promise.all([page.waitForEvent('download'), startExport()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: DOWNLOAD_TIMEOUT_MS }),
+    startExport(),
+  ]);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 

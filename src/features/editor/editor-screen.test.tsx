@@ -5,6 +5,7 @@ import { DEFAULT_LAYOUT } from '@/sheet/layout';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { buildHanContent, buildSheet } from '../../../test/build-sheet';
+import { failContentReads } from '../../../test/picker-screen';
 import {
   fireLayout,
   navigateToEditor,
@@ -174,6 +175,19 @@ describe('preview and controls', () => {
     expect(await screen.findAllByTestId('guide:rice')).not.toHaveLength(0);
   });
 
+  test('a page that fails to load is drawn after "Try again"', async () => {
+    const { services } = await openNewSheet();
+    const failure = await failContentReads(services);
+    pressControl('Typeface', 'tab');
+    pressControl('Sans', 'radio');
+    await screen.findByText('Could not load this');
+    failure.mockRestore();
+
+    pressControl('Try again');
+
+    expect(await screen.findByTestId('model:两:hei')).toBeOnTheScreen();
+  });
+
   test('past 60 pages export is disabled until a control makes the sheet fit', async () => {
     await openNewSheet({ content: buildRepeatedContent(600) });
 
@@ -221,10 +235,13 @@ describe('preview and controls', () => {
     pressControl('Layout', 'tab');
     fireEvent.press(await screen.findByRole('button', { name: 'Check readings' }));
     fireLayout(screen.getByTestId('reading-list'));
-    const row = await screen.findByLabelText('长「长」');
-    fireLayout(row, 390, 57);
+    const rows = await screen.findAllByLabelText(/「长」/);
+    for (const row of rows) fireLayout(row, 390, 57);
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
-    fireEvent.press(await within(row).findByRole('radio', { name: 'zhǎng' }));
+    fireEvent.press(
+      within(screen.getByLabelText('长「长」')).getByRole('radio', { name: 'zhǎng' }),
+    );
     pressControl('Done');
     await saveDraft();
 

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '@/components/query-view';
@@ -14,9 +14,10 @@ import { UnavailableSheetScreen } from './unavailable-sheet-screen';
 export function SavedSheetEditor({ sheetId }: { sheetId: string }): ReactElement {
   const { t } = useTranslation('editor');
   const { userDatabase } = useDatabases();
+  const visitId = useId();
   // Read once per visit: a cached result can be outdated, and a failed reread would drop the edits.
   const query = useQuery({
-    queryKey: ['openedSheet', sheetId],
+    queryKey: ['openedSheet', sheetId, visitId],
     queryFn: () => getSheet(userDatabase, sheetId),
     gcTime: 0,
   });

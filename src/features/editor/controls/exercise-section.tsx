@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
-import { ReadingsButton } from '../readings/readings-button';
 import type { SectionProps } from './section-props';
+import { ReadingsButton } from '../readings/readings-button';
 
 const SWITCH_CONTROLS = ['showPinyin', 'showStrokeOrder', 'showPunctuation'] as const;
 

@@ -27,6 +27,12 @@ async function runExport(buttonName) {
   await waitUntilExportable();
 }
 
+function readWrittenPdf({ files }) {
+  // The PDF parser yields through timers, which `renderApp` has faked.
+  jest.useRealTimers();
+  return readPdf(files.writeExport.mock.lastCall[2]);
+}
+
 function findOffscreenPage() {
   return screen.findByTestId('offscreen-page', { includeHiddenElements: true });
 }
@@ -96,7 +102,7 @@ test('after "Could not save file." a retry exports the edited draft', async () =
 
   await runExport('Export PDF');
 
-  const { pages } = await readPdf(services.files.writeExport.mock.lastCall[2]);
+  const { pages } = await readWrittenPdf(services);
   expect(pages).toMatchObject([{ widthPt: 612, heightPt: 792 }]);
   expect(services.files.shareExport).toHaveBeenCalledTimes(1);
 });
@@ -106,9 +112,9 @@ test('a title with reserved characters is kept in the PDF and made safe in its n
 
   await runExport('Export PDF');
 
-  const [fileName, , bytes] = services.files.writeExport.mock.lastCall;
+  const [fileName] = services.files.writeExport.mock.lastCall;
   expect(fileName).toBe('a b c 100 x (1).pdf');
-  expect((await readPdf(bytes)).title).toBe('a/b: <c> 100% "x" (1)\\');
+  expect((await readWrittenPdf(services)).title).toBe('a/b: <c> 100% "x" (1)\\');
 });
 
 test.each([
