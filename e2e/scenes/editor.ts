@@ -15,14 +15,14 @@ async function openSampleSheet(page, index) {
 }
 
 export default {
-  editor: (page) => openSampleSheet(page, LESSON_INDEX),
-  'editor-tracing': async (page, t) => {
+  lesson: (page) => openSampleSheet(page, LESSON_INDEX),
+  tracing: async (page, t) => {
     await openSampleSheet(page, LESSON_INDEX);
     await openTab(page, t('editor:section.tracing'));
     await selectOption(page, t('editor:traceMode.outline'));
   },
-  'editor-pen-control': (page) => openSampleSheet(page, PEN_CONTROL_INDEX),
-  'editor-typeface-fallback': async (page, t) => {
+  'pen-control': (page) => openSampleSheet(page, PEN_CONTROL_INDEX),
+  'typeface-fallback': async (page, t) => {
     await page.goto('/free-text');
     await page.getByRole('textbox').fill('學而時習之 溫故知新 讀書寫字 風雲');
     await getButton(page, t('next')).click();
@@ -30,29 +30,29 @@ export default {
     await selectOption(page, t('sheet:fontFamily.hand'));
     await page.getByRole('status').getByText('學').waitFor();
   },
-  'editor-too-many-pages': async (page, t) => {
+  'too-many-pages': async (page, t) => {
     await openSampleSheet(page, LONG_PASSAGE_INDEX);
     await openTab(page, t('editor:section.exercise'));
     await selectOption(page, t('editor:exercise.drill'));
     await page.getByText(t('tooManyPages')).waitFor();
   },
-  'editor-readings': async (page, t) => {
+  readings: async (page, t) => {
     await openSampleSheet(page, LONG_PASSAGE_INDEX);
     await openTab(page, t('editor:section.exercise'));
     await getButton(page, t('editor:readings.title')).click();
     await page.getByRole('dialog').getByRole('radio').first().waitFor();
   },
-  'editor-full-screen': async (page, t) => {
+  'full-screen': async (page, t) => {
     await openSampleSheet(page, LONG_PASSAGE_INDEX);
     await getButton(page, t('editor:preview.fullScreen')).click();
     await page.getByRole('dialog').getByRole('img').waitFor();
   },
-  'editor-title': async (page, t) => {
+  title: async (page, t) => {
     await openSampleSheet(page, LESSON_INDEX);
     await getButton(page, /小蝌蚪找妈妈/).click();
     await page.getByRole('textbox', { name: t('editor:rename.label') }).fill('字'.repeat(201));
   },
-  'editor-missing-sheet': async (page, t) => {
+  'missing-sheet': async (page, t) => {
     await page.goto('/editor?sheetId=deleted-sheet');
     await page.getByText(t('editor:unavailable.missing.title')).waitFor();
   },
