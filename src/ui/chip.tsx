@@ -19,9 +19,11 @@ export function Chip({ label, onPress, isSelected }: ChipProps): ReactElement {
       aria-checked={isSelected}
       label={label}
       onPress={onPress}
-      className="min-h-11 justify-center"
+      className="min-h-11 min-w-11 justify-center"
     >
-      <View className={`min-h-9 justify-center rounded-full border px-3.5 ${colorClasses}`}>
+      <View
+        className={`min-h-9 items-center justify-center rounded-full border px-3.5 ${colorClasses}`}
+      >
         <Text tone={isSelected ? 'background' : 'text'}>{label}</Text>
       </View>
     </Touchable>
