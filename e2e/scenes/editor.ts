@@ -45,7 +45,7 @@ export default {
   'full-screen': async (page, t) => {
     await openSampleSheet(page, LONG_PASSAGE_INDEX);
     await getButton(page, t('editor:preview.fullScreen')).click();
-    await page.getByRole('dialog').getByRole('img').waitFor();
+    await page.getByRole('dialog').getByRole('img').first().waitFor();
   },
   title: async (page, t) => {
     await openSampleSheet(page, LESSON_INDEX);

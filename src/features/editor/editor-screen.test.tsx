@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import { DEFAULT_LAYOUT } from '@/sheet/layout';
 import { useDraftStore } from '@/stores/draft-store';
@@ -234,7 +235,7 @@ describe('preview and controls', () => {
     const { getSavedSheet } = await openNewSheet({ content });
     pressControl('Layout', 'tab');
     fireEvent.press(await screen.findByRole('button', { name: 'Check readings' }));
-    fireLayout(screen.getByTestId('reading-list'));
+    fireLayout(screen.UNSAFE_getAllByType(ScrollView).at(-1));
     const rows = await screen.findAllByLabelText(/「长」/);
     for (const row of rows) fireLayout(row, 390, 57);
     await act(() => jest.advanceTimersByTimeAsync(100));

@@ -28,9 +28,8 @@ async function runExport(buttonName) {
 }
 
 function readWrittenPdf({ files }) {
-  // The PDF parser yields through timers, which `renderApp` has faked.
-  jest.useRealTimers();
-  return readPdf(files.writeExport.mock.lastCall[2]);
+  // The PDF parser yields through timers, which are fake; `waitFor` advances them.
+  return waitFor(() => readPdf(files.writeExport.mock.lastCall[2]));
 }
 
 function findOffscreenPage() {

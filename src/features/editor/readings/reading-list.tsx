@@ -68,7 +68,6 @@ export function ReadingList({ occurrences, content, onSelect }: ReadingListProps
   const padding = useContentPadding();
   return (
     <LegendList
-      testID="reading-list"
       recycleItems
       data={occurrences}
       extraData={content}
