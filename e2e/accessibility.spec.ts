@@ -12,6 +12,11 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab', 'link'
 
 async function listWcagViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
+  // Class names follow the scheme at once, but `useColors` only on the next frame's media event.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     // Keyboard focus on a scroll container concerns browsers only.
