@@ -17,10 +17,8 @@ import {
 } from '../../../test/render-editor';
 
 function buildRepeatedContent(characterCount) {
-  return buildHanContent({
-    text: '永'.repeat(characterCount),
-    readings: Array(characterCount).fill('yǒng'),
-  });
+  const readings = Array(characterCount).fill('yǒng');
+  return buildHanContent({ text: '永'.repeat(characterCount), readings });
 }
 
 async function saveDraft() {
