@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-/** The first PDF export waits for Metro to bundle the PDF library. */
+/** Allows for a long export on a busy machine. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 export function getButton(page, name) {
