@@ -59,8 +59,8 @@ export function SheetList({
   return (
     <>
       <LegendList
+        key={JSON.stringify(filter)}
         data={sheets}
-        dataKey={JSON.stringify(filter)}
         extraData={extraData}
         keyExtractor={(sheet) => sheet.id}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
