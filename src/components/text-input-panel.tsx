@@ -7,16 +7,22 @@ import { countTextLength } from '@/sheet/parse/count-text-length';
 import { MAX_TEXT_LENGTH } from '@/sheet/sheet';
 import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
+import { showToast } from '@/ui/toast-store';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 
 /** A syllable or a sum is invalid until its last key, so its error waits for a pause. */
 const ERROR_DELAY_MS = 700;
 const MAX_TOKEN_LENGTH = 24;
 const MAX_LISTED_CHARACTER_COUNT = 40;
+/** In UTF-16 units. A longer paste is refused whole, because a field takes seconds to lay out 1 MB. */
+const MAX_KEPT_LENGTH = 10 * MAX_TEXT_LENGTH;
+/** The platform truncates a paste to this length before layout, and the result is still refused. */
+const NATIVE_MAX_LENGTH = MAX_KEPT_LENGTH + MAX_TEXT_LENGTH;
 
 interface TextInputPanelProps extends TextInputProps {
   label: string;
   value: string;
+  onChangeText: (text: string) => void;
   state: TextContentState;
   /** Whether the field takes the height that `children` leave. */
   isExpanded?: boolean;
@@ -52,16 +58,25 @@ export function TextInputPanel({
   state,
   isExpanded = false,
   children,
+  onChangeText,
   ...fieldProps
 }: TextInputPanelProps): ReactElement {
   const { t } = useTranslation('textInput');
   const error = useErrorMessage(state);
   const deferredText = useDeferredValue(fieldProps.value);
   const length = useMemo(() => countTextLength(deferredText), [deferredText]);
+
+  function changeText(text: string): void {
+    if (text.length <= MAX_KEPT_LENGTH) onChangeText(text);
+    else showToast({ variant: 'error', message: t('tooLong', { maxLength: MAX_TEXT_LENGTH }) });
+  }
+
   return (
     <View className="flex-1">
       <TextField
         multiline
+        maxLength={NATIVE_MAX_LENGTH}
+        onChangeText={changeText}
         error={error}
         counter={t('counter', { length, maxLength: MAX_TEXT_LENGTH })}
         className={`mx-4 shrink ${isExpanded ? 'grow basis-[156px]' : 'basis-[132px]'}`}
