@@ -14,6 +14,20 @@ test('npm run dev serves the app from the dev entry alone', async ({ page }) => 
   expect(scriptPaths).toEqual(['/dev/index.bundle']);
 });
 
+test('Home opens without the PDF library', async ({ page }) => {
+  const scriptBodies = [];
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'script') scriptBodies.push(response.text());
+  });
+  await page.goto('/');
+  await getButton(page, 'Choose a textbook').waitFor();
+
+  const source = (await Promise.all(scriptBodies)).join('');
+
+  expect(source.includes('Choose a textbook')).toBe(true);
+  expect(source.includes('github.com/Hopding/pdf-lib')).toBe(false);
+});
+
 for (const fault of ['contentOpen', 'userOpen']) {
   test(`a retry after a ${fault} failure opens Home`, async ({ page }) => {
     await page.goto(`/?faults=${fault}`);
