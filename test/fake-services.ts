@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createTestConnection } from './user-database';
 import { DATABASE_PATH } from '../scripts/content/content-paths';
 
-export const FAKE_RECOGNIZED_TEXT = '春眠不觉晓';
+const FAKE_RECOGNIZED_TEXT = '春眠不觉晓';
 
 let contentConnection;
 

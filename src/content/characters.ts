@@ -4,7 +4,7 @@ import type { ContentDatabase } from './content-database';
 import { isOneOf } from './is-one-of';
 import { characterReadings } from './schema';
 
-export interface PinyinQuery {
+interface PinyinQuery {
   /** One lower-case syllable without its tone mark, with ü spelt `ü`. */
   letters: string;
   /** 1-4, 5 for the neutral tone, or null for any tone. */

@@ -9,7 +9,7 @@ import { LATIN_X_HEIGHTS } from './latin-metrics';
 import { decodeOutlines } from './outline-codec';
 import { hanGlyphs, latinGlyphs } from './schema';
 
-export interface GlyphCoverage {
+interface GlyphCoverage {
   /** Characters that the requested typeface lacks and that are drawn in `kai`. */
   fallbackCharacters: string[];
   /** Characters that no typeface has. */

@@ -68,8 +68,4 @@ export interface PenControlContent {
 
 /** Everything that a sheet prints. It is stored whole, so a sheet outlives a content update. */
 export type SheetContent =
-  | HanContent
-  | PinyinContent
-  | EnglishContent
-  | NumbersContent
-  | PenControlContent;
+  HanContent | PinyinContent | EnglishContent | NumbersContent | PenControlContent;

@@ -30,7 +30,7 @@ export interface SampledStroke {
   length: number;
 }
 
-export type Halves = Record<'first' | 'middle' | 'last', SampledStroke>;
+type Halves = Record<'first' | 'middle' | 'last', SampledStroke>;
 
 /** Distances are in em-box units. */
 export interface StrokeComparison {

@@ -14,7 +14,7 @@ export interface TraceSession {
   lastMissReason: MissReason | null;
 }
 
-export type TraceAction =
+type TraceAction =
   { type: 'attempt'; verdict: StrokeVerdict } | { type: 'skip' } | { type: 'restart' };
 
 export interface TraceResult {

@@ -18,7 +18,7 @@ export const FONT_PATHS = {
     '@fontsource/edu-nsw-act-foundation/files/edu-nsw-act-foundation-latin-400-normal.woff2',
 } as const;
 
-export interface FontGlyph {
+interface FontGlyph {
   glyph: Glyph;
   /** Multiplier from font units to em units. */
   unitScale: number;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { CONTENT_DIRECTORY, PACKAGES_DIRECTORY } from '../content-paths';
 import { readJsonFile } from '../sources/read-json-file';
 
-export interface PackageLicence {
+interface PackageLicence {
   name: string;
   version: string;
   licenceName: string;

@@ -9,7 +9,7 @@ import type { Median } from '@/content/median-codec';
 import { CONTENT_DIRECTORY, PACKAGES_DIRECTORY } from '../content-paths';
 import { readJsonFile } from './read-json-file';
 
-export interface StrokeSource {
+interface StrokeSource {
   /** SVG paths in the source's coordinates, where y points up from `SOURCE_BASELINE_Y`. */
   paths: string[];
   /** In the em box, with y down. */

@@ -6,7 +6,7 @@ import { getTone, NEUTRAL_TONE } from '@/pinyin/tones';
 
 import { addCharacters, type AdditionResult, type CharacterSelection } from './character-selection';
 
-export type TypedAdditionResult =
+type TypedAdditionResult =
   | (Extract<AdditionResult, { status: 'ok' }> & { removed: string[] })
   | { status: 'tooMany' | 'noCharacters' };
 

@@ -8,7 +8,7 @@ import { buildSearchTerms } from './search-text';
 
 export type SheetSummary = Pick<Sheet, 'id' | 'title' | 'sourceType' | 'updatedAt'>;
 
-export interface SheetFilter {
+interface SheetFilter {
   /** Text as typed, matched literally against title and content. A blank query matches all. */
   query?: string;
   sourceType?: SourceType;

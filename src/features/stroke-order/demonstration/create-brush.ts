@@ -16,7 +16,7 @@ const RADIUS_MARGIN = 12;
 const ENTRY_FRACTION = 0.15;
 
 /** A round-capped line that fills a stroke when it is clipped to the stroke's outline. */
-export interface Brush {
+interface Brush {
   points: Polyline;
   length: number;
   width: number;
