@@ -1,4 +1,5 @@
 import { getButton, setFaults } from './support/app';
+import { exportPdf } from './support/editor';
 import { BUNDLE_TIMEOUT_MS, DEV_PORT } from './support/servers';
 import { expect, test } from './support/test';
 
@@ -14,18 +15,35 @@ test('npm run dev serves the app from the dev entry alone', async ({ page }) => 
   expect(scriptPaths).toEqual(['/dev/index.bundle']);
 });
 
-test('Home opens without the PDF library', async ({ page }) => {
-  const scriptBodies = [];
-  page.on('response', (response) => {
-    if (response.request().resourceType() === 'script') scriptBodies.push(response.text());
+/** Runs in the page. It wraps `__d`, Metro's module definition, to flag the PDF library's evaluation. */
+function trackPdfLibrary() {
+  let defineModule;
+  globalThis.isPdfLibraryEvaluated = false;
+  const trackFactory =
+    (factory) =>
+    (...parameters) => {
+      if (String(factory).includes('pdf-lib (https:')) globalThis.isPdfLibraryEvaluated = true;
+      return factory(...parameters);
+    };
+  Object.defineProperty(globalThis, '__d', {
+    set: (define) => (defineModule = define),
+    get:
+      () =>
+      (factory, ...rest) =>
+        defineModule(trackFactory(factory), ...rest),
   });
-  await page.goto('/');
-  await getButton(page, 'Choose a textbook').waitFor();
+}
 
-  const source = (await Promise.all(scriptBodies)).join('');
+test('the PDF library is evaluated at the first export, and not for Home', async ({ page }) => {
+  await page.addInitScript(trackPdfLibrary);
+  await page.goto('/?seed=small');
+  await getButton(page, /^我是什么/).waitFor();
+  expect(await page.evaluate('isPdfLibraryEvaluated')).toBe(false);
 
-  expect(source.includes('Choose a textbook')).toBe(true);
-  expect(source.includes('github.com/Hopding/pdf-lib')).toBe(false);
+  await getButton(page, /^我是什么/).click();
+  await exportPdf(page);
+
+  expect(await page.evaluate('isPdfLibraryEvaluated')).toBe(true);
 });
 
 for (const fault of ['contentOpen', 'userOpen']) {
