@@ -4,12 +4,14 @@ import { exportPdf, readModelText } from './support/editor';
 import { expect, test } from './support/test';
 import { selectVolume } from './support/textbook';
 
+/** Exports are object URLs, and Chromium's PDF viewer loads its own built-in files. */
+const LOCAL_PROTOCOLS = ['blob:', 'chrome:', 'chrome-extension:'];
+
 /** Returns a growing list of the URLs that any page or worker of `context` requests. */
 function recordRequests(context) {
   const urls = [];
   context.on('request', (request) => {
-    // The export stand-ins use object URLs, which the browser resolves in memory.
-    if (!request.url().startsWith('blob:')) urls.push(request.url());
+    if (!LOCAL_PROTOCOLS.includes(new URL(request.url()).protocol)) urls.push(request.url());
   });
   return urls;
 }
