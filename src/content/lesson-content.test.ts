@@ -27,6 +27,23 @@ test('the content holds the chosen and the added characters', () => {
   });
 });
 
+test('chosen characters keep only their words, and one in no word becomes a word', () => {
+  const characters = [listLessonCharacters(lesson).write[2], { text: '永', pinyin: 'yǒng' }];
+
+  expect(createLessonContent(lesson, characters).words).toEqual([
+    { text: '哪里', readings: ['nǎ', 'lǐ'] },
+    { text: '永', readings: ['yǒng'] },
+  ]);
+});
+
+test('a character added to the write table follows the whole word table', () => {
+  const characters = [...listLessonCharacters(lesson).write, { text: '永', pinyin: 'yǒng' }];
+
+  const { words } = createLessonContent(lesson, characters);
+
+  expect(words.map(({ text }) => text)).toEqual([...lesson.words, '永']);
+});
+
 test('the title is the lesson title', () => {
   expect(getLessonTitle(lesson)).toBe('小蝌蚪找妈妈');
 });

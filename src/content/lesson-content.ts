@@ -1,7 +1,7 @@
-import { zipWith } from 'es-toolkit';
+import { isSubset, zipWith } from 'es-toolkit';
 
 import { splitSyllables } from '@/pinyin/syllables';
-import type { HanContent } from '@/sheet/sheet-content';
+import type { AnnotatedText, HanContent } from '@/sheet/sheet-content';
 
 import type { TextbookLesson } from './lessons';
 
@@ -26,7 +26,30 @@ export function listLessonCharacters(
   };
 }
 
-/** Returns a sheet's content for `characters`, with the lesson's whole word table. */
+/**
+ * Returns the words that a dictation of `characters` asks for. The whole write table stands for the
+ * whole word table. Any other character selects the words that contain it, or else is a word itself.
+ */
+function selectWords(
+  lesson: TextbookLesson,
+  characters: readonly LessonCharacter[],
+): AnnotatedText[] {
+  if (lesson.words.length === 0) return [];
+  const texts = characters.map(({ text }) => text);
+  const hasWriteTable = isSubset(texts, [...lesson.writeChars]);
+  const words = zipWith(lesson.words, lesson.wordPinyin, (text, pinyin) => ({
+    text,
+    readings: splitSyllables(pinyin),
+  })).filter((word) => hasWriteTable || texts.some((text) => word.text.includes(text)));
+  const coveredText =
+    words.map(({ text }) => text).join('') + (hasWriteTable ? lesson.writeChars : '');
+  const singleWords = characters
+    .filter(({ text }) => !coveredText.includes(text))
+    .map(({ text, pinyin }) => ({ text, readings: [pinyin] }));
+  return [...words, ...singleWords];
+}
+
+/** Returns a sheet's content for `characters`, with their words. */
 export function createLessonContent(
   lesson: TextbookLesson,
   characters: readonly LessonCharacter[] = listLessonCharacters(lesson).write,
@@ -35,10 +58,7 @@ export function createLessonContent(
     kind: 'han',
     text: characters.map(({ text }) => text).join(' '),
     readings: characters.map(({ pinyin }) => pinyin),
-    words: zipWith(lesson.words, lesson.wordPinyin, (text, pinyin) => ({
-      text,
-      readings: splitSyllables(pinyin),
-    })),
+    words: selectWords(lesson, characters),
     isVerse: false,
     attribution: null,
   };

@@ -32,7 +32,7 @@ export interface AnnotatedText {
  */
 export interface HanContent extends AnnotatedText {
   kind: 'han';
-  /** The lesson's word table. Empty for every other source. */
+  /** The lesson's words for the chosen characters. Empty for every other source. */
   words: AnnotatedText[];
   /** Whether a passage centres each line of `text` on its own row. */
   isVerse: boolean;

@@ -1,17 +1,23 @@
 import { listHanCharacters } from '@/pinyin/han-characters';
 
+import { DICTATION_INSTRUCTION, listDictationWords } from '../rows/dictation-rows';
 import type { SheetDefinition } from '../sheet';
 
 const DICTATION_TITLE = '词语练习';
 
-/** The default title of typed text is its opening, which would give away a dictation's answers. */
+/**
+ * A lesson's title can contain a word of its dictation, and the default title of typed text is the
+ * opening of that text. A word of the instruction is on the page whatever the title.
+ */
 function isTitleAnAnswer({ title, content, layout }: SheetDefinition): boolean {
-  if (content.kind !== 'han' || layout.exercise !== 'dictation' || content.words.length > 0) {
-    return false;
-  }
-  const titleCharacters = listHanCharacters(title).join('');
+  if (content.kind !== 'han' || layout.exercise !== 'dictation') return false;
+  const titleText = listHanCharacters(title).join('');
+  if (titleText === '') return false;
+  const answers = listDictationWords(content)
+    .map((word) => word.map(({ character }) => character).join(''))
+    .filter((answer) => !DICTATION_INSTRUCTION.includes(answer));
   return (
-    titleCharacters !== '' && listHanCharacters(content.text).join('').includes(titleCharacters)
+    answers.join('').includes(titleText) || answers.some((answer) => titleText.includes(answer))
   );
 }
 

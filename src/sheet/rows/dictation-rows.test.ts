@@ -64,3 +64,16 @@ test.each([
     expect(listMarkTexts(page, 'title')).toEqual([expected]);
   },
 );
+
+test.each([
+  { title: '小蝌蚪找妈妈', word: '妈妈', expected: '词语练习' },
+  { title: '日月山川', word: '日', expected: '词语练习' },
+  { title: '小蝌蚪找妈妈', word: '找到', expected: '小蝌蚪找妈妈' },
+  { title: '秋天（看拼音写词语）', word: '看', expected: '秋天（看拼音写词语）' },
+])('the lesson $title with the word $word is headed $expected', async (row) => {
+  const words = [{ text: row.word, readings: [...row.word].map(() => 'mā') }];
+
+  const page = await loadFirstPage(buildText('两', 'liǎng', { words }), DICTATION, row.title);
+
+  expect(listMarkTexts(page, 'title')).toEqual([row.expected]);
+});

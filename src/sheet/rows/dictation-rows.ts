@@ -12,7 +12,7 @@ import { moveErhuaReadings, listHanTokens, splitTokens, type HanToken } from './
 import { createCellBox, type Row, type RowPosition, type SheetRows } from './row';
 import { wrapWords } from './wrap-words';
 
-const INSTRUCTION = '看拼音，写词语';
+export const DICTATION_INSTRUCTION = '看拼音，写词语';
 const ROW_GAP_MM = 4;
 const MIN_WORD_GAP_CELLS = 0.3;
 const COMMON_WORD_LENGTH = 2;
@@ -115,7 +115,7 @@ export function createDictationRows(
       dictation,
       range(wordsPerRow).map(() => emptyWord),
     ),
-    subtitle: INSTRUCTION,
+    subtitle: DICTATION_INSTRUCTION,
     thumbnailColumns: { startIndex: 0, count: 2 * COMMON_WORD_LENGTH + wordGapCells },
   };
 }
