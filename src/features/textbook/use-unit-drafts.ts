@@ -1,5 +1,4 @@
-import { memoize } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createLessonSheet } from '@/content/lesson-sheet';
@@ -18,10 +17,7 @@ export interface LessonDraft {
   draft: SheetDraft;
 }
 
-/**
- * Returns one draft per lesson that has characters to write. Each lesson and exercise keeps its id
- * while the caller is mounted, so that a second save replaces the sheets of the first.
- */
+/** Returns one draft per lesson that has characters to write. */
 export function useUnitDrafts(
   lessons: readonly TextbookLesson[],
   exercise: UnitExercise,
@@ -29,7 +25,6 @@ export function useUnitDrafts(
   const { t } = useTranslation('textbook');
   const { system } = useServices();
   const defaultLayout = useDefaultLayout();
-  const [getDraftId] = useState(() => memoize((_draftKey: string) => system.createUuid()));
   return useMemo(
     () =>
       lessons
@@ -38,12 +33,12 @@ export function useUnitDrafts(
           const { title, layout, ...sheet } = createLessonSheet(lesson, defaultLayout);
           const draft = {
             ...sheet,
-            id: getDraftId(`${lesson.id}/${exercise}`),
+            id: system.createUuid(),
             title: exercise === 'dictation' ? t('unit.dictationTitle', { title }) : title,
             layout: applyExercise(layout, exercise),
           };
           return { lesson, draft };
         }),
-    [lessons, exercise, defaultLayout, getDraftId, t],
+    [lessons, exercise, defaultLayout, system, t],
   );
 }

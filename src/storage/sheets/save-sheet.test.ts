@@ -76,7 +76,7 @@ test('a batch is listed in its order, before an earlier save with the same times
 
   await saveSheets(
     database,
-    ['b', 'c', 'a'].map((id) => buildSheet({ id })),
+    ['b', 'c', 'a'].map((id) => buildSheet({ id, title: id })),
     LATER,
   );
 

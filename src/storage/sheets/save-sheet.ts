@@ -7,6 +7,7 @@ import { layoutSchema, sheetContentSchema } from '@/sheet/sheet-schema';
 import { layouts, sheets } from '../schema';
 import { mergeSettings } from '../settings';
 import type { Session, UserDatabase } from '../user-database';
+import { findIdenticalSheetId } from './find-identical-sheet-id';
 import { getSheet, type SheetResult } from './get-sheet';
 import { buildSearchText } from './search-text';
 
@@ -22,7 +23,7 @@ export function saveSheet(database: UserDatabase, draft: SheetDraft, now: Date):
 
 /**
  * Saves all of `drafts` or none. Listings show them in the given order. The last new textbook sheet
- * sets `lastLessonId`.
+ * sets `lastLessonId`. A new draft that is identical to a stored sheet saves that sheet again.
  */
 export function saveSheets(
   database: UserDatabase,
@@ -30,11 +31,16 @@ export function saveSheets(
   now: Date,
 ): Promise<void> {
   return database.write(async (session) => {
-    const lessonDraft = drafts.findLast((draft) => draft.sourceType === 'textbook');
-    if (lessonDraft && (await session.$count(sheets, eq(sheets.id, lessonDraft.id))) === 0) {
-      await mergeSettings(session, { lastLessonId: lessonDraft.sourceRef });
+    const resolvedDrafts: SheetDraft[] = [];
+    for (const draft of drafts) {
+      const isNew = (await session.$count(sheets, eq(sheets.id, draft.id))) === 0;
+      const identicalId = isNew ? await findIdenticalSheetId(session, draft) : undefined;
+      resolvedDrafts.push({ ...draft, id: identicalId ?? draft.id });
+      if (isNew && draft.sourceType === 'textbook') {
+        await mergeSettings(session, { lastLessonId: draft.sourceRef });
+      }
     }
-    await upsertSheets(session, drafts, now);
+    await upsertSheets(session, resolvedDrafts, now);
   });
 }
 
