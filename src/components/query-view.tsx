@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { refetchFailedQueries } from '@/queries/refetch-failed-queries';
 import { ErrorView } from '@/ui/error-view';
 import { LoadingView } from '@/ui/loading-view';
 
@@ -13,13 +14,14 @@ interface QueryViewProps<Data> {
 /** Renders the loading and error states of `query`, and `children` once it has data. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   if (query.isPending) return <LoadingView />;
   if (query.isError) {
     return (
       <ErrorView
         title={t('readFailed.title')}
         message={t('readFailed.message')}
-        onRetry={() => void query.refetch()}
+        onRetry={() => refetchFailedQueries(queryClient)}
       />
     );
   }

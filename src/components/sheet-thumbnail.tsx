@@ -6,8 +6,6 @@ import { useSheetPreview, type SheetVersion } from '@/queries/use-sheet-preview'
 import { ThumbnailView } from '@/render/thumbnail-view';
 import { Icon } from '@/ui/icon';
 
-export const THUMBNAIL_QUERY_KEY = ['thumbnail'];
-
 const BORDER_WIDTH = 1;
 
 interface SheetThumbnailProps {

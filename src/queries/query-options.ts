@@ -6,6 +6,8 @@ export interface QueryOptions {
   keepsPreviousData?: boolean;
   /** How long an unused result stays cached. Use 0 for keys that change with every edit. */
   cacheTimeMs?: number;
+  /** True where the caller has no error state. A toast then reports a failure and offers a retry. */
+  showsErrorToast?: boolean;
 }
 
 const DEFAULT_CACHE_TIME_MS = 60_000;
@@ -14,10 +16,12 @@ export function toUseQueryOptions<Data>({
   isEnabled = true,
   keepsPreviousData = false,
   cacheTimeMs = DEFAULT_CACHE_TIME_MS,
-}: QueryOptions): Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'> {
+  showsErrorToast = false,
+}: QueryOptions): Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime' | 'meta'> {
   return {
     enabled: isEnabled,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     gcTime: cacheTimeMs,
+    meta: { showsErrorToast },
   };
 }

@@ -9,7 +9,9 @@ export function useHanGlyphs(
   text: string,
   fontFamily: FontFamily = 'kai',
 ): ReadonlyMap<string, HanGlyph> | undefined {
-  return useContentQuery(['hanGlyphs', fontFamily, text], (database) =>
-    loadHanGlyphs(database, fontFamily, text),
+  return useContentQuery(
+    ['hanGlyphs', fontFamily, text],
+    (database) => loadHanGlyphs(database, fontFamily, text),
+    { showsErrorToast: true },
   ).data;
 }

@@ -5,5 +5,5 @@ import { useContentQuery } from './use-content-query';
 
 /** Returns undefined until the faces have loaded. */
 export function useLatinFaces(): LatinFaces | undefined {
-  return useContentQuery(['latinFaces'], loadLatinFaces).data;
+  return useContentQuery(['latinFaces'], loadLatinFaces, { showsErrorToast: true }).data;
 }

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { getLesson, type TextbookLesson } from '@/content/lessons';
 import { loadPagination, loadThumbnail } from '@/content/sheet-pages';
 import type { Thumbnail } from '@/sheet/page/page';
 import { getSheet } from '@/storage/sheets/get-sheet';
@@ -18,7 +19,12 @@ export type SheetVersion = Pick<SheetSummary, 'id' | 'updatedAt'>;
 
 /** What a list shows of a saved sheet beyond its summary. */
 type SheetPreview =
-  | { status: 'ok' | 'tooManyPages'; thumbnail: Thumbnail; pageCount: number }
+  | {
+      status: 'ok' | 'tooManyPages';
+      thumbnail: Thumbnail;
+      pageCount: number;
+      lesson: TextbookLesson | null;
+    }
   | { status: 'unreadable' };
 
 function createPreviewQuery(
@@ -36,9 +42,13 @@ function createPreviewQuery(
       const result = await loadPagination(contentDatabase, stored.sheet);
       const { pageCount } = result.status === 'ok' ? result.pagination : result;
       const thumbnail = await loadThumbnail(contentDatabase, stored.sheet);
-      return { status: result.status, thumbnail, pageCount };
+      const { sourceType, sourceRef } = stored.sheet;
+      const lesson =
+        sourceType === 'textbook' && sourceRef ? await getLesson(contentDatabase, sourceRef) : null;
+      return { status: result.status, thumbnail, pageCount, lesson };
     },
     gcTime: CACHE_TIME_MS,
+    meta: { showsErrorToast: true },
   };
 }
 

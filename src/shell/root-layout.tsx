@@ -7,10 +7,12 @@ import { useColors } from '@/ui/use-colors';
 
 import { DatabaseProvider } from './database-provider';
 import { useLanguageSync } from './use-language-sync';
+import { useReadFailureToast } from './use-read-failure-toast';
 
 export function RootLayout(): ReactElement {
   const colors = useColors();
   useLanguageSync();
+  useReadFailureToast();
   return (
     <>
       <StatusBar style="auto" />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +21,17 @@ function navigateBack(): void {
 
 export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function handleBackPress(): void {
+    // The second tap of a double tap arrives during the transition.
+    if (navigation.isFocused()) navigateBack();
+  }
+
   return (
     <View className="min-h-[52px] flex-row items-center">
       <View className="min-w-16 grow basis-0 pl-1">
-        <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={navigateBack} />
+        <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={handleBackPress} />
       </View>
       <View className="shrink">
         {typeof title === 'string' ? (

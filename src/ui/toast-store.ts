@@ -20,12 +20,13 @@ export const useToastStore = create<{ toasts: Toast[] }>(() => ({ toasts: [] }))
 let nextToastId = 1;
 
 /** Toasts with an action stack, so that each stays usable; a plain toast replaces the last one. */
-export function showToast(options: ToastOptions): void {
+export function showToast(options: ToastOptions): Toast['id'] {
   const toast = { timeoutMs: DEFAULT_TIMEOUT_MS[options.variant], ...options, id: nextToastId++ };
   useToastStore.setState(({ toasts }) => ({
     toasts: [...toasts.filter(({ action }) => action !== undefined), toast],
   }));
   AccessibilityInfo.announceForAccessibility(toast.message);
+  return toast.id;
 }
 
 export function dismissToast(toastId: number): void {

@@ -43,7 +43,12 @@ export function RowsPreview({ mode, state }: RowsPreviewProps): ReactElement | n
       return { ...(await loadFirstRows(database, sheet)), isExample };
     },
     // The previous rows stay while a syllable or a sum is half typed.
-    { isEnabled: isDrawable || result.status === 'empty', keepsPreviousData: true, cacheTimeMs: 0 },
+    {
+      isEnabled: isDrawable || result.status === 'empty',
+      keepsPreviousData: true,
+      cacheTimeMs: 0,
+      showsErrorToast: true,
+    },
   );
   if (!data) return null;
   const title = t(data.isExample ? 'example' : 'preview');

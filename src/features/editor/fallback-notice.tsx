@@ -21,7 +21,7 @@ export function FallbackNotice({ sheet }: { sheet: SheetDefinition }): ReactElem
   const { data: characters = [] } = useContentQuery(
     ['fallbackCharacters', sheet.content, sheet.layout.fontFamily, sheet.layout.exercise],
     (database) => loadFallbackCharacters(database, sheet),
-    { keepsPreviousData: true, cacheTimeMs: 0 },
+    { keepsPreviousData: true, cacheTimeMs: 0, showsErrorToast: true },
   );
   if (characters.length === 0) return null;
 

@@ -22,7 +22,7 @@ export function CheckInStatus(): ReactElement | null {
       isCheckedIn: (await getCheckIn(database, today)) !== null,
       dayCount: await getStreak(database, today),
     }),
-    { keepsPreviousData: true },
+    { keepsPreviousData: true, showsErrorToast: true },
   );
   if (!data) return null;
 

@@ -49,6 +49,12 @@ describe('list', () => {
     expect(await screen.findByText('Classics · 1 page · Yesterday')).toBeOnTheScreen();
   });
 
+  test('a textbook row names its volume and lesson', async () => {
+    await openLibrary(services);
+
+    expect(await screen.findByText('Grade 2, Semester 1 · Lesson 1')).toBeOnTheScreen();
+  });
+
   test('a tap opens the sheet in the editor', async () => {
     await openLibrary(services);
 

@@ -7,6 +7,7 @@ import { toCalendarDay, type CalendarDay } from '@/calendar/calendar-day';
 import { SheetThumbnail } from '@/components/sheet-thumbnail';
 import { formatDay } from '@/i18n/format-day';
 import { formatSheetTitle } from '@/i18n/format-sheet-title';
+import { formatLessonNumber, formatVolume } from '@/i18n/format-textbook';
 import { useSheetPreview } from '@/queries/use-sheet-preview';
 import type { SheetSummary } from '@/storage/sheets/list-sheet-summaries';
 import { openSavedSheet } from '@/stores/use-open-editor';
@@ -52,6 +53,9 @@ export const SheetRow = memo(function SheetRow({
   ]
     .filter(Boolean)
     .join(' · ');
+  // Many lessons share a title, such as 语文园地 and 古诗三首.
+  const lesson = preview?.status === 'unreadable' ? null : preview?.lesson;
+  const lessonText = lesson && `${formatVolume(lesson)} · ${formatLessonNumber(lesson)}`;
   const isSelected = selectionOrder !== undefined;
   const orderText = isSelected && t('selection.order', { order: selectionOrder });
 
@@ -69,7 +73,7 @@ export const SheetRow = memo(function SheetRow({
           <Touchable
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelecting ? isSelected : undefined}
-            label={[title, detail, problem, orderText].filter(Boolean).join(', ')}
+            label={[title, detail, lessonText, problem, orderText].filter(Boolean).join(', ')}
             onPress={() => !isSwiping && handlePress()}
             onLongPress={() => !isSwiping && onToggle(sheet)}
             className="flex-1 flex-row items-center py-2.5 pl-3"
@@ -79,6 +83,11 @@ export const SheetRow = memo(function SheetRow({
               <Text isBold numberOfLines={2}>
                 {title}
               </Text>
+              {lessonText && (
+                <Text size="caption" tone="textMuted">
+                  {lessonText}
+                </Text>
+              )}
               <Text size="caption" tone="textMuted">
                 {detail}
               </Text>

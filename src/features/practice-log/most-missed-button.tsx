@@ -21,8 +21,10 @@ export function MostMissedButton(): ReactElement | null {
   const { contentDatabase } = useDatabases();
   const defaultLayout = useDefaultLayout();
   const openEditor = useOpenEditor();
-  const { data: characters = [] } = useUserQuery(['mostMissedCharacters'], (database) =>
-    listMostMissedCharacters(database, MAX_CHARACTER_COUNT),
+  const { data: characters = [] } = useUserQuery(
+    ['mostMissedCharacters'],
+    (database) => listMostMissedCharacters(database, MAX_CHARACTER_COUNT),
+    { showsErrorToast: true },
   );
   const makeSheet = useMutation({
     mutationFn: async () => {

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import { THUMBNAIL_QUERY_KEY } from '@/components/sheet-thumbnail';
 import { useUserMutation } from '@/queries/use-user-mutation';
 import { useServices } from '@/services/services-context';
 import { clearUserData } from '@/storage/clear-user-data';
+import { useAddedCharactersStore } from '@/stores/added-characters-store';
 import { useAlphanumericStore } from '@/stores/alphanumeric-store';
 import { useDraftStore } from '@/stores/draft-store';
 import { useFreeTextStore } from '@/stores/free-text-store';
@@ -21,9 +21,9 @@ function clearMemory(queryClient: QueryClient): void {
   useDraftStore.setState(useDraftStore.getInitialState());
   useFreeTextStore.setState(useFreeTextStore.getInitialState());
   useAlphanumericStore.setState(useAlphanumericStore.getInitialState());
+  useAddedCharactersStore.setState({}, true);
   // The Undo action of a pending toast would restore a deleted sheet.
   useToastStore.setState(useToastStore.getInitialState());
-  queryClient.removeQueries({ queryKey: THUMBNAIL_QUERY_KEY });
   // A screen that opens later would otherwise show its cached rows until they are read again.
   queryClient.removeQueries({ type: 'inactive' });
 }

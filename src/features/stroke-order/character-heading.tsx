@@ -24,8 +24,10 @@ export function CharacterHeading({
   detail,
 }: CharacterHeadingProps): ReactElement {
   const { t } = useTranslation('strokeOrder');
-  const { data: readings } = useContentQuery(['characterReadings', character], (database) =>
-    listCharacterReadings(database, character),
+  const { data: readings } = useContentQuery(
+    ['characterReadings', character],
+    (database) => listCharacterReadings(database, character),
+    { showsErrorToast: true },
   );
   const [reading = '', ...otherReadings] = readings?.get(character) ?? [];
   const number = strokeIndex + 1;

@@ -23,7 +23,8 @@ import { Text } from '@/ui/text';
 
 import { AddCharactersDialog } from './add-characters-dialog';
 import { CharacterSection } from './character-section';
-import { createSelection, listSelectedCharacters } from './character-selection';
+import { listSelectedCharacters } from './character-selection';
+import { useCharacterSelection } from './use-character-selection';
 
 function LessonHeading({ lesson }: { lesson: TextbookLesson }): ReactElement {
   return (
@@ -44,7 +45,7 @@ export function LessonPage({ lesson }: { lesson: TextbookLesson }): ReactElement
   const { t } = useTranslation('textbook');
   const defaultLayout = useDefaultLayout();
   const openEditor = useOpenEditor();
-  const [selection, setSelection] = useState(() => createSelection(lesson));
+  const [selection, setSelection] = useCharacterSelection(lesson);
   const [isAdding, setIsAdding] = useState(false);
   const [additionNotice, setAdditionNotice] = useState<string | null>(null);
   const characters = useMemo(() => listSelectedCharacters(selection), [selection]);

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { openUserDatabase } from '@/storage/user-database';
+import { useAddedCharactersStore } from '@/stores/added-characters-store';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { createFakeServices } from '../../../test/fake-services';
@@ -12,6 +14,8 @@ const LESSON_URL = '/textbook/2024-g2-s1-u1-reading-1';
 const UNIT_URL = '/textbook/unit?grade=1&semester=1&unit=1';
 const UNIT_TITLES = ['金木水火土', '口耳目手足', '日月山川', '语文园地一'];
 const JOB_TIMEOUT_MS = 20_000;
+
+beforeEach(() => useAddedCharactersStore.setState({}, true));
 
 async function renderRoute(url) {
   const services = await createFakeServices();
@@ -124,6 +128,17 @@ describe('the lesson page', () => {
     );
   });
 
+  test('an added character is still there after leaving the lesson', async () => {
+    await renderRoute(LESSON_URL);
+    await addText('永');
+    await screen.findByRole('checkbox', { name: '永 yǒng' });
+
+    await press('button', 'Back');
+    act(() => router.navigate(LESSON_URL));
+
+    expect(await screen.findByRole('checkbox', { name: '永 yǒng' })).toBeChecked();
+  });
+
   test('text without a Han character is explained and stays in the field', async () => {
     await renderRoute(LESSON_URL);
 
@@ -163,6 +178,17 @@ describe('the whole unit', () => {
 
     expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
     expect(services.files.shareExport).toHaveBeenCalledTimes(1);
+    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+  });
+
+  test('a second visit saves no second set of sheets', async () => {
+    const { database } = await renderRoute(UNIT_URL);
+    await runJob('Print');
+    await press('button', 'Back');
+    act(() => router.navigate(UNIT_URL));
+
+    await runJob('Print');
+
     expect(await listTitles(database)).toEqual(UNIT_TITLES);
   });
 

@@ -20,7 +20,7 @@ export const UnitSheetRow = memo(function UnitSheetRow({
   const { data: thumbnail } = useContentQuery(
     ['lessonThumbnail', lesson.id, draft.layout],
     (database) => loadThumbnail(database, draft),
-    { keepsPreviousData: true },
+    { keepsPreviousData: true, showsErrorToast: true },
   );
   const hasWords = draft.layout.exercise === 'dictation' && lesson.words.length > 0;
   const itemCount = hasWords

@@ -28,6 +28,8 @@ export const common = defineMessages({
     readFailed: {
       title: 'Could not load this',
       message: 'Nothing has been lost. Please try again.',
+      partial: 'Some content is missing',
+      reload: 'Reload',
     },
     launch: {
       preparing: 'Getting the lessons and characters ready…',
@@ -69,6 +71,8 @@ export const common = defineMessages({
     readFailed: {
       title: '没能加载出来',
       message: '内容没有丢失，请再试一次。',
+      partial: '部分内容没能加载',
+      reload: '重新加载',
     },
     launch: {
       preparing: '正在准备课文和字库…',
