@@ -31,3 +31,18 @@ test('a database from a newer version asks for an update', async () => {
 
   expect(await screen.findByText('Please update the app')).toBeOnTheScreen();
 });
+
+test('a failed migration keeps the stored data, and a retry opens Home', async () => {
+  const services = await createFakeServices();
+  const connection = await services.databases.openUserConnection();
+  // The first migration fails when it creates a table of the same name.
+  await connection.executeQuery("create table sheets as select '静夜思' as title", []);
+  renderApp('/', services);
+  await screen.findByText('Could not open your data');
+  await connection.executeQuery('alter table sheets rename to earlier_sheets', []);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await connection.executeQuery('select * from earlier_sheets', [])).toEqual([['静夜思']]);
+});

@@ -22,6 +22,12 @@ test.each(['静夜', '李白', '疑是地上霜'])('a search for %s finds 静夜
   expect(await screen.findByRole('button', { name: '静夜思, 唐·李白' })).toBeOnTheScreen();
 });
 
+test.each(['/classics', '/classics/song'])('%s refuses a search of 1 MB', async (url) => {
+  await searchFrom(url, '字'.repeat(350_000));
+
+  expect(screen.getByText(/^That is too long to search for/)).toBeOnTheScreen();
+});
+
 test('a search in one collection also finds the pieces of another', async () => {
   await searchFrom('/classics/song', '静夜思');
 

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LimitedSearchField } from '@/components/limited-search-field';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { COLLECTION_IDS } from '@/content/content-enums';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
-import { SearchField } from '@/ui/search-field';
 
 import { PieceList } from './piece-list';
 
@@ -20,7 +20,7 @@ export function CollectionScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t(`collection.${collectionId}`)} />}>
       <View className="px-4 pb-3">
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+        <LimitedSearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>
       <PieceList collectionId={collectionId} searchText={searchText} />
     </Screen>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LimitedSearchField } from '@/components/limited-search-field';
 import { QueryView } from '@/components/query-view';
 import { listClassicCollections } from '@/content/classics';
 import { useContentQuery } from '@/queries/use-content-query';
@@ -9,7 +10,6 @@ import { CardRow } from '@/ui/card-row';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { ScrollContent } from '@/ui/scroll-content';
-import { SearchField } from '@/ui/search-field';
 
 import { CollectionRow } from './collection-row';
 import { PieceList } from './piece-list';
@@ -21,7 +21,7 @@ export function CollectionsScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <View className="px-4 pb-3">
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+        <LimitedSearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </View>
       {searchText.trim() === '' ? (
         <QueryView query={collectionsQuery}>

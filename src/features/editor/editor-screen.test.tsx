@@ -143,10 +143,10 @@ describe('title', () => {
     expect(await listSavedTitles()).toEqual([expected]);
   });
 
-  test('a title of 201 characters is refused with a message', async () => {
+  test.each([201, 350_000])('a title of %i characters is refused', async (length) => {
     await openNewSheet();
 
-    typeTitle('字'.repeat(201));
+    typeTitle('字'.repeat(length));
 
     expect(screen.getByText('A title can have at most 200 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();

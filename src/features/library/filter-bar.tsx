@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { SheetSearchField } from '@/components/sheet-search-field';
+import { LimitedSearchField } from '@/components/limited-search-field';
 import { SOURCE_TYPES, type SourceType } from '@/sheet/sheet';
 import { Chip } from '@/ui/chip';
 
@@ -24,9 +24,10 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
   return (
     <View className="gap-1.5 pb-1.5">
       <View className="px-4">
-        <SheetSearchField
-          query={filter.query}
-          onChange={(query) => onChange({ ...filter, query })}
+        <LimitedSearchField
+          label={t('search')}
+          value={filter.query}
+          onChangeText={(query) => onChange({ ...filter, query })}
         />
       </View>
       <ScrollView

@@ -191,6 +191,13 @@ describe('review', () => {
     expect(useFreeTextStore.getState().sourceType).toBe('photo');
   });
 
+  test('a paste of 1 MB is refused with a message', async () => {
+    fireEvent.changeText(await openReviewStep(), '字'.repeat(350_000));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Over 2,000 characters/);
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
   test('blank text disables Next', async () => {
     fireEvent.changeText(await openReviewStep(), ' ');
 

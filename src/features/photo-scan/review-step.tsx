@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Keyboard, View } from 'react-native';
 
+import { countTextLength } from '@/sheet/parse/count-text-length';
+import { MAX_TEXT_LENGTH } from '@/sheet/sheet';
 import { useFreeTextStore } from '@/stores/free-text-store';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
@@ -16,11 +18,12 @@ import type { Scan } from './scan-photo';
 import { useBackAction } from './use-back-action';
 
 export function ReviewStep({ scan, onBack }: { scan: Scan; onBack: () => void }): ReactElement {
-  const { t } = useTranslation(['photoScan', 'common']);
+  const { t } = useTranslation(['photoScan', 'common', 'textInput']);
   const [text, setText] = useState(scan.text);
   const [submittedText, setSubmittedText] = useState<string | null>(null);
   const [dialog, setDialog] = useState<'discard' | 'merge' | null>(null);
   const existingText = useFreeTextStore((state) => state.text);
+  const isTooLong = countTextLength(text) > MAX_TEXT_LENGTH;
   const closeDialog = (): void => setDialog(null);
 
   useBackAction(() => {
@@ -47,7 +50,7 @@ export function ReviewStep({ scan, onBack }: { scan: Scan; onBack: () => void })
     <BottomBar summary={t('review.summary')} detail={t('review.detail')}>
       <Button
         label={t('common:next')}
-        isDisabled={text.trim() === ''}
+        isDisabled={isTooLong || text.trim() === ''}
         onPress={submitText}
         className="flex-1"
       />
@@ -71,6 +74,7 @@ export function ReviewStep({ scan, onBack }: { scan: Scan; onBack: () => void })
           label={t('review.label')}
           value={text}
           onChangeText={setText}
+          error={isTooLong ? t('textInput:tooLong', { maxLength: MAX_TEXT_LENGTH }) : undefined}
           className="min-h-28 flex-1"
         />
       </View>

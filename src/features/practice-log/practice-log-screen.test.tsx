@@ -121,12 +121,12 @@ describe('check-in', () => {
     expect(await submitDialog()).toMatchObject([{ note: '𬨎'.repeat(200) }]);
   });
 
-  test('a note of 201 characters is kept in the field, and cannot be saved', async () => {
+  test.each([201, 350_000])('a note of %i characters is kept, but not saved', async (length) => {
     await openDialog();
 
-    typeNote('字'.repeat(201));
+    typeNote('字'.repeat(length));
 
-    expect(screen.getByText('201 / 200')).toBeOnTheScreen();
+    expect(screen.getByText(`${length} / 200`)).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent('Keep the note to 200 characters.');
     expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
   });

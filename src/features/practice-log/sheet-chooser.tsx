@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { toCalendarDay, type CalendarDay } from '@/calendar/calendar-day';
 import { QueryView } from '@/components/query-view';
-import { SheetSearchField } from '@/components/sheet-search-field';
+import { LimitedSearchField } from '@/components/limited-search-field';
 import { formatDay } from '@/i18n/format-day';
 import { formatSheetTitle } from '@/i18n/format-sheet-title';
 import { useUserQuery } from '@/queries/use-user-query';
@@ -53,7 +53,7 @@ interface SheetChooserProps {
 
 /** Offers the latest sheets, a search for older ones, and no sheet. */
 export function SheetChooser({ selectedSheet, today, onChoose }: SheetChooserProps): ReactElement {
-  const { t } = useTranslation('practiceLog');
+  const { t } = useTranslation(['practiceLog', 'library']);
   const [query, setQuery] = useState('');
   const options = useUserQuery(
     ['sheetOptions', query],
@@ -62,7 +62,7 @@ export function SheetChooser({ selectedSheet, today, onChoose }: SheetChooserPro
   );
   return (
     <View className="min-h-72 gap-3">
-      <SheetSearchField query={query} onChange={setQuery} />
+      <LimitedSearchField label={t('library:search')} value={query} onChangeText={setQuery} />
       <QueryView query={options}>
         {(sheets) => (
           <>

@@ -4,6 +4,7 @@ import { getSettings } from '@/storage/settings';
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { saveSheet } from '@/storage/sheets/save-sheet';
 import { openUserDatabase } from '@/storage/user-database';
+import { useAddedCharactersStore } from '@/stores/added-characters-store';
 import { useAlphanumericStore } from '@/stores/alphanumeric-store';
 import { useDraftStore } from '@/stores/draft-store';
 import { useFreeTextStore } from '@/stores/free-text-store';
@@ -102,6 +103,7 @@ describe('Clear all data', () => {
 
   test('confirming empties the stores', async () => {
     useDraftStore.setState({ draft: buildSheet() });
+    useAddedCharactersStore.setState({ lesson: [{ text: '明', pinyin: 'míng' }] });
     useFreeTextStore.setState({ text: '王小明' });
     useAlphanumericStore.setState({ english: { typedText: 'Ming', preset: null } });
     await openSettings();
@@ -110,6 +112,7 @@ describe('Clear all data', () => {
     await screen.findByText('All data cleared');
 
     expect(useDraftStore.getState().draft).toBeNull();
+    expect(useAddedCharactersStore.getState()).toEqual({});
     expect(useFreeTextStore.getState().text).toBe('');
     expect(useAlphanumericStore.getState().english.typedText).toBe('');
     expect(useSettingsStore.getState().lastLessonId).toBeNull();

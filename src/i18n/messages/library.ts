@@ -5,7 +5,6 @@ export const library = defineMessages({
     title: 'Library',
     empty: 'No sheets yet — make one from Home.',
     search: 'Search titles and text',
-    queryTooLong: 'That is too long to search for. Try a title or a few words.',
     filter: { label: 'Source', all: 'All' },
     noResults: {
       title: 'No matching sheets',
@@ -43,7 +42,6 @@ export const library = defineMessages({
     title: '字帖库',
     empty: '还没有字帖，去首页做一份吧。',
     search: '搜索标题或汉字',
-    queryTooLong: '搜索内容太长了，试试标题或几个字。',
     filter: { label: '来源', all: '全部' },
     noResults: {
       title: '没有找到字帖',

@@ -7,25 +7,30 @@ import { MAX_TEXT_LENGTH } from '@/sheet/sheet';
 import { Notice } from '@/ui/notice';
 import { SearchField } from '@/ui/search-field';
 
-interface SheetSearchFieldProps {
-  query: string;
-  onChange: (query: string) => void;
+interface LimitedSearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
 }
 
-/** Searches saved sheets. It refuses a query that is longer than the text of any sheet. */
-export function SheetSearchField({ query, onChange }: SheetSearchFieldProps): ReactElement {
-  const { t } = useTranslation('library');
+/** A search field that refuses a query that is longer than the text of any sheet. */
+export function LimitedSearchField({
+  label,
+  value,
+  onChangeText,
+}: LimitedSearchFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [isRefused, setIsRefused] = useState(false);
 
   function changeQuery(text: string): void {
     const isTooLong = countTextLength(text) > MAX_TEXT_LENGTH;
     setIsRefused(isTooLong);
-    if (!isTooLong) onChange(text);
+    if (!isTooLong) onChangeText(text);
   }
 
   return (
     <View className="gap-2">
-      <SearchField label={t('search')} value={query} onChangeText={changeQuery} />
+      <SearchField label={label} value={value} onChangeText={changeQuery} />
       {isRefused && <Notice variant="error" message={t('queryTooLong')} />}
     </View>
   );
