@@ -13,25 +13,22 @@ interface ScreenHeaderProps {
   action?: ReactNode;
 }
 
-/** A screen opened by a link has no previous screen, so it returns to Home. */
-function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  function handleBackPress(): void {
+  function navigateBack(): void {
     // The second tap of a double tap arrives during the transition.
-    if (navigation.isFocused()) navigateBack();
+    if (!navigation.isFocused()) return;
+    // A screen opened by a link has no previous screen, so it returns to Home.
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
   }
 
   return (
     <View className="min-h-[52px] flex-row items-center">
       <View className="min-w-16 grow basis-0 pl-1">
-        <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={handleBackPress} />
+        <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={navigateBack} />
       </View>
       <View className="shrink">
         {typeof title === 'string' ? (
