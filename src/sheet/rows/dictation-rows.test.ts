@@ -40,6 +40,17 @@ test('a word that does not fit moves whole to the next row', async () => {
   ]);
 });
 
+test.each([
+  { text: '一二', expected: [15, 52.5, 90, 127.5, 165] },
+  { text: '一二三四 一二 一二 一二', expected: [15, 85, 125, 165] },
+])('the first row of $text spans the page, with words at $expected', async ({ text, expected }) => {
+  const page = await loadFirstPage(buildText(text, Array(10).fill('yī').join(' ')), DICTATION);
+
+  const words = listMarks(page, 'guide').map(getMarkBounds);
+  const firstRow = words.filter(({ top }) => top === words[0].top);
+  expect(firstRow.map(({ left }) => left)).toEqual(expected);
+});
+
 test('an erhua joins the previous syllable, and its 儿 keeps a cell', async () => {
   const page = await loadFirstPage(buildText('哪儿', 'nǎ r'), DICTATION);
 

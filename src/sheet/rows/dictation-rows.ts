@@ -1,4 +1,4 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk, range, sumBy } from 'es-toolkit';
 
 import type { LatinFaces } from '../glyph';
 import type { Layout } from '../layout';
@@ -10,11 +10,12 @@ import { getMaxColumnCount } from '../page/page-frame';
 import type { HanContent } from '../sheet-content';
 import { moveErhuaReadings, listHanTokens, splitTokens, type HanToken } from './han-tokens';
 import { createCellBox, type Row, type RowPosition, type SheetRows } from './row';
-import { wrapWords } from './wrap-words';
+import { WIDTH_TOLERANCE, wrapWords } from './wrap-words';
 
 export const DICTATION_INSTRUCTION = '看拼音，写词语';
 const ROW_GAP_MM = 4;
 const MIN_WORD_GAP_CELLS = 0.3;
+const MAX_WORD_GAP_CELLS = 1.5;
 const COMMON_WORD_LENGTH = 2;
 
 interface Prompt {
@@ -26,8 +27,11 @@ interface Prompt {
 interface Dictation {
   layout: Layout;
   latinFaces: LatinFaces;
+  columnCount: number;
   wordGapCells: number;
 }
+
+const EMPTY_WORD: Prompt[] = range(COMMON_WORD_LENGTH).map(() => ({ syllable: '' }));
 
 /** Returns the lesson's word table or, where there is none, the words of the text. */
 export function listDictationWords(content: HanContent): HanToken[][] {
@@ -69,8 +73,24 @@ function composeWord(
   ];
 }
 
+/** Returns the gap with which `words` span the row, unless it exceeds `MAX_WORD_GAP_CELLS`. */
+function getJustifiedGapCells(dictation: Dictation, words: readonly Prompt[][]): number {
+  const gapCells = (dictation.columnCount - words.flat().length) / (words.length - 1);
+  return gapCells <= MAX_WORD_GAP_CELLS ? gapCells : dictation.wordGapCells;
+}
+
+/** Returns `words` followed by as many empty words as the row has room for. */
+function padWords({ columnCount, wordGapCells }: Dictation, words: Prompt[][]): Prompt[][] {
+  const freeCells = columnCount - sumBy(words, (word) => word.length + wordGapCells);
+  const emptyWordCount = Math.floor(
+    (freeCells + wordGapCells + WIDTH_TOLERANCE) / (COMMON_WORD_LENGTH + wordGapCells),
+  );
+  return [...words, ...range(emptyWordCount).map(() => EMPTY_WORD)];
+}
+
 function createRow(dictation: Dictation, words: readonly Prompt[][]): Row {
-  const { layout, wordGapCells } = dictation;
+  const { layout } = dictation;
+  const wordGapCells = getJustifiedGapCells(dictation, words);
   return {
     heightMm: getStripHeightMm(layout) + layout.cellSizeMm,
     gapMm: ROW_GAP_MM,
@@ -98,7 +118,7 @@ export function createDictationRows(
     (columnCount + MIN_WORD_GAP_CELLS) / (COMMON_WORD_LENGTH + MIN_WORD_GAP_CELLS),
   );
   const wordGapCells = (columnCount - wordsPerRow * COMMON_WORD_LENGTH) / (wordsPerRow - 1);
-  const dictation = { layout, latinFaces, wordGapCells };
+  const dictation = { layout, latinFaces, columnCount, wordGapCells };
   const words = listDictationWords(content).flatMap((word) =>
     chunk(listPrompts(word), columnCount),
   );
@@ -107,14 +127,12 @@ export function createDictationRows(
     columnCount + wordGapCells,
     (word) => word.length + wordGapCells,
   );
-  const emptyWord = range(COMMON_WORD_LENGTH).map(() => ({ syllable: '' }));
   return {
     columnCount,
-    groups: lines.map((line) => [createRow(dictation, line)]),
-    emptyRow: createRow(
-      dictation,
-      range(wordsPerRow).map(() => emptyWord),
-    ),
+    groups: lines.map((line, index) => [
+      createRow(dictation, index === lines.length - 1 ? padWords(dictation, line) : line),
+    ]),
+    emptyRow: createRow(dictation, padWords(dictation, [])),
     subtitle: DICTATION_INSTRUCTION,
     thumbnailColumns: { startIndex: 0, count: 2 * COMMON_WORD_LENGTH + wordGapCells },
   };

@@ -55,6 +55,14 @@ test('a sentence wraps at words, and each line has a traced row and an empty row
   ]);
 });
 
+test('the last word of a sentence is not left alone on a row', async () => {
+  const lines = ['The quick brown fox jumps over the lazy dog.'];
+
+  const page = await loadFirstPage({ kind: 'english', lines });
+
+  expect(listMarkTexts(page, 'model')).toEqual(['The quick brown fox jumps over the', 'lazy dog.']);
+});
+
 test('a word wider than the row is split', async () => {
   const page = await loadFirstPage({ kind: 'english', lines: ['m'.repeat(30)] });
 

@@ -90,7 +90,10 @@ function createItemGroups(ruling: Ruling, text: string, emptyRow: Row): Row[][] 
     return [[createRow(ruling, text, listRowInks(layout, copyCount), pitch)]];
   }
   const words = (text.match(WORD_PATTERN) ?? []).map((word) => [...word]);
-  return wrapWords(words, rowWidth, getWidth)
+  // The last two words wrap as one, so that the last row does not hold a single word.
+  const ending = words.slice(-2).flat();
+  const isEndingJoined = words.length > 2 && sumBy(ending, getWidth) <= rowWidth;
+  return wrapWords(isEndingJoined ? [...words.slice(0, -2), ending] : words, rowWidth, getWidth)
     .map((characters) => characters.join('').trim())
     .filter((line) => line !== '')
     .map((line) => createCopyRows(layout, (ink) => createRow(ruling, line, [ink]), emptyRow));

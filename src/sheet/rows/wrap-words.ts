@@ -1,5 +1,5 @@
 /** Absorbs floating-point error in a sum of widths that exactly fills a line. */
-const WIDTH_TOLERANCE = 1e-6;
+export const WIDTH_TOLERANCE = 1e-6;
 
 /**
  * Fills lines of at most `maxWidth` with `words`, in order. A word is split only if it is wider
