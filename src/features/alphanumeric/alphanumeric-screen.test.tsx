@@ -79,7 +79,7 @@ test.each([
   { mode: 'Pinyin', preset: 'Whole syllables', expected: '16 syllables' },
   { mode: 'English', preset: 'Alphabet', expected: '26 lines' },
   { mode: 'Numbers', preset: 'Digits 0–9', expected: '10 items' },
-  { mode: 'Numbers', preset: 'Subtraction', expected: '24 items' },
+  { mode: 'Numbers', preset: 'Subtraction', expected: '30 items' },
 ])('the preset $preset has $expected', async ({ mode, preset, expected }) => {
   await pressControl('radio', mode);
 
@@ -93,7 +93,7 @@ test('typed text can be restored after two presets', async () => {
   await pressControl('radio', 'Initials');
   await pressControl('radio', 'Finals');
 
-  await pressControl('button', 'Back to my text');
+  await pressControl('radio', 'My text');
 
   expect(getField()).toHaveDisplayValue('ni3 hao3');
 });

@@ -10,9 +10,9 @@ export function createPresetText(presetId: PresetId): string {
       return PINYIN_PRESET_TEXTS[presetId];
     case 'alphabet':
       return ALPHABET_TEXT;
-    case 'digits':
-      return createNumbersPreset(presetId, Math.random).lines.join(' ');
     default:
-      return createNumbersPreset(presetId, Math.random).lines.join('\n');
+      return createNumbersPreset(presetId, Math.random)
+        .lines.map((line) => line.replace(/[ =]/g, ''))
+        .join('  ');
   }
 }

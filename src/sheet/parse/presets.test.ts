@@ -30,8 +30,8 @@ test('the digits are in order', () => {
 describe.each(['addition', 'subtraction', 'timesTables'])('%s', (preset) => {
   const { lines } = createNumbersPreset(preset, createRandom(1));
 
-  test('has 24 distinct problems', () => {
-    expect(new Set(lines).size).toBe(24);
+  test('has 30 distinct problems', () => {
+    expect(new Set(lines).size).toBe(30);
   });
 
   test('has only problems that are valid as typed text', () => {

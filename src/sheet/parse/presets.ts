@@ -16,7 +16,8 @@ export const ALPHABET_TEXT = [...'abcdefghijklmnopqrstuvwxyz']
   .map((letter) => letter.toUpperCase() + letter)
   .join('\n');
 
-const PROBLEM_COUNT = 24;
+/** Fits one page of 15 mm cells on both papers. */
+const PROBLEM_COUNT = 30;
 const OPERANDS = range(1, 10);
 const OPERATORS = { addition: '+', subtraction: '-', timesTables: '×' };
 
