@@ -38,7 +38,7 @@ export function PatternOption({
       aria-checked={isSelected}
       label={t('patternLabel', { name, level, maxLevel: MAX_LEVEL })}
       onPress={onPress}
-      className="min-h-[68px] flex-row items-center gap-3 px-3.5 py-2"
+      className="min-h-[62px] flex-row items-center gap-3 px-3.5 py-2"
     >
       <SelectionMark isSelected={isSelected} />
       <View className="flex-1 gap-1">

@@ -34,3 +34,12 @@ test.each([
 
   expect(content.rowsPerPattern).toBe(expected);
 });
+
+test('"Fill one page" shares the 14 rows of a page between the patterns', async () => {
+  await pressControl('checkbox', 'Spirals, difficulty 3 of 3');
+  await pressControl('checkbox', 'Vertical lines, difficulty 1 of 3');
+
+  await pressControl('button', 'Fill one page');
+
+  expect(screen.getByText('1 page · 14 rows')).toBeOnTheScreen();
+});

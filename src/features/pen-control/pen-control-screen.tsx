@@ -7,6 +7,7 @@ import { NextBar } from '@/components/next-bar';
 import { usePagination } from '@/queries/use-pagination';
 import { createLayout } from '@/sheet/controls/layout-changes';
 import { PEN_PATTERNS } from '@/sheet/geometry/pen-patterns';
+import { getPenRowsPerPage } from '@/sheet/rows/pen-control-rows';
 import {
   MAX_ROWS_PER_PATTERN,
   MIN_ROWS_PER_PATTERN,
@@ -54,6 +55,7 @@ export function PenControlScreen(): ReactElement {
   };
   const pagination = usePagination(firstId ? sheet : null);
   const isAllSelected = patternIds.length === PEN_PATTERN_IDS.length;
+  const fullPageRowCount = Math.floor(getPenRowsPerPage(sheet.layout) / patternIds.length);
 
   return (
     <Screen
@@ -100,6 +102,13 @@ export function PenControlScreen(): ReactElement {
             onChange={setRowsPerPattern}
           />
         </Card>
+        <View className="items-end">
+          <TextButton
+            text={t('fillPage')}
+            isDisabled={!firstId || rowsPerPattern === fullPageRowCount}
+            onPress={() => setRowsPerPattern(fullPageRowCount)}
+          />
+        </View>
       </ScrollContent>
     </Screen>
   );

@@ -8,7 +8,7 @@ import type { Layout } from '../layout';
 import { repeatOutline } from '../marks/grid-marks';
 import { flattenColor, MODEL_COLOR, PALETTES } from '../marks/palette';
 import type { Mark } from '../page/page';
-import { getMaxColumnCount } from '../page/page-frame';
+import { createPageFrame, getMaxColumnCount } from '../page/page-frame';
 import type { PenControlContent, PenPatternId } from '../sheet-content';
 import type { Row, RowPosition, SheetRows } from './row';
 
@@ -40,6 +40,12 @@ function composePattern(
     { ...geometry, role: 'model', shapes: shapes.slice(0, 1), color: MODEL_COLOR, pen: PEN },
     { ...geometry, role: 'direction', shapes: [direction], color: palette.border },
   ];
+}
+
+/** Returns the number of pattern rows that one page holds. */
+export function getPenRowsPerPage(layout: Layout): number {
+  const { body } = createPageFrame(layout, getMaxColumnCount(layout), false);
+  return Math.floor((body.heightMm + ROW_GAP_MM) / (layout.cellSizeMm + ROW_GAP_MM));
 }
 
 /** Exactly `rowsPerPattern` rows of each pattern, on blank ruling. */
