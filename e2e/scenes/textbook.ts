@@ -1,4 +1,5 @@
 import { getButton } from '../support/app';
+import { selectOption } from '../support/editor';
 import { openLesson } from '../support/textbook';
 
 async function addText(page, t, text) {
@@ -22,7 +23,8 @@ export default {
     await getButton(page, /北京的春节/).waitFor();
   },
   lesson: (page) => openLesson(page),
-  'no-write-characters': (page) => openLesson(page, '2024-g1-s1-u2-pinyin-4'),
+  'no-write-characters': (page) => openLesson(page, '2024-g1-s1-u1-literacy-1'),
+  'pinyin-lesson': (page) => openLesson(page, '2024-g1-s1-u2-pinyin-4'),
   'no-characters': async (page, t) => {
     await page.goto('/textbook/2019-g6-s2-u2-reading-7');
     await page.getByText(t('textbook:lesson.empty.title')).waitFor();
@@ -38,5 +40,10 @@ export default {
   unit: async (page) => {
     await page.goto('/textbook/unit?grade=3&semester=2&unit=8');
     await page.getByRole('radiogroup').waitFor();
+  },
+  'unit-dictation': async (page, t) => {
+    await page.goto('/textbook/unit?grade=2&semester=1&unit=1');
+    await selectOption(page, t('textbook:unit.exercise.dictation'));
+    await page.getByRole('switch').click();
   },
 };

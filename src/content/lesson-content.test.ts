@@ -1,4 +1,9 @@
-import { createLessonContent, getLessonTitle, listLessonCharacters } from './lesson-content';
+import {
+  createLessonContent,
+  createUnitContent,
+  getLessonTitle,
+  listLessonCharacters,
+} from './lesson-content';
 import { getLesson } from './lessons';
 import { openContentDatabase } from '../../scripts/content/open-content-database';
 
@@ -46,4 +51,18 @@ test('a character added to the write table follows the whole word table', () => 
 
 test('the title is the lesson title', () => {
   expect(getLessonTitle(lesson)).toBe('小蝌蚪找妈妈');
+});
+
+test("a unit's words are the word tables, or else the write characters, each once", () => {
+  const lessons = [
+    { ...lesson, words: ['妈妈'], wordPinyin: ['mā ma'] },
+    { ...lesson, writeChars: '转夹', writePinyin: 'zhuǎn jiā', words: [], wordPinyin: [] },
+    { ...lesson, words: ['妈妈'], wordPinyin: ['mā ma'] },
+  ];
+
+  expect(createUnitContent(lessons).words).toEqual([
+    { text: '妈妈', readings: ['mā', 'ma'] },
+    { text: '转', readings: ['zhuǎn'] },
+    { text: '夹', readings: ['jiā'] },
+  ]);
 });

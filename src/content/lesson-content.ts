@@ -1,4 +1,4 @@
-import { isSubset, zipWith } from 'es-toolkit';
+import { isSubset, uniqBy, zipWith } from 'es-toolkit';
 
 import { splitSyllables } from '@/pinyin/syllables';
 import type { AnnotatedText, HanContent } from '@/sheet/sheet-content';
@@ -59,6 +59,24 @@ export function createLessonContent(
     text: characters.map(({ text }) => text).join(' '),
     readings: characters.map(({ pinyin }) => pinyin),
     words: selectWords(lesson, characters),
+    isVerse: false,
+    attribution: null,
+  };
+}
+
+/** Returns one content for `lessons`. A lesson with no word table adds its write characters. */
+export function createUnitContent(lessons: readonly TextbookLesson[]): HanContent {
+  const contents = lessons.map((lesson) => createLessonContent(lesson));
+  const words = contents.flatMap(({ text, readings, words }) =>
+    words.length > 0
+      ? words
+      : zipWith(text.split(' '), readings, (text, reading) => ({ text, readings: [reading] })),
+  );
+  return {
+    kind: 'han',
+    text: contents.map(({ text }) => text).join(' '),
+    readings: contents.flatMap(({ readings }) => readings),
+    words: uniqBy(words, ({ text }) => text),
     isVerse: false,
     attribution: null,
   };

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDatabases } from '@/queries/databases-context';
 import { Button } from '@/ui/button';
@@ -51,15 +52,21 @@ export function AddCharactersDialog({
       message={t('add.message')}
       onClose={onClose}
       actions={
-        <>
+        <View className="flex-row gap-2">
+          <Button
+            label={t('common:cancel')}
+            variant="secondary"
+            onPress={onClose}
+            className="flex-1"
+          />
           <Button
             label={t('add.submit')}
             isDisabled={text.trim() === ''}
             isBusy={addition.isPending}
             onPress={() => addition.mutate()}
+            className="flex-1"
           />
-          <Button label={t('common:cancel')} variant="secondary" onPress={onClose} />
-        </>
+        </View>
       }
     >
       <TextField

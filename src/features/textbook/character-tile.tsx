@@ -51,11 +51,11 @@ export const CharacterTile = memo(function CharacterTile({
       className={`rounded-xl border bg-surface ${isSelected ? 'border-accent' : 'border-border'}`}
       style={{ width }}
     >
-      <View aria-hidden className="items-center px-0.5 pb-1 pt-2.5">
+      <View aria-hidden className="items-center px-0.5 pb-1 pt-3">
         <PinyinText text={pinyin} size={width * PINYIN_SIZE_PER_WIDTH} tone="textMuted" />
         <CharacterCells text={text} cellSize={width - 2 * HORIZONTAL_INSET} hasBorder={false} />
       </View>
-      <View className="absolute -right-1.5 -top-1.5">
+      <View className="absolute -right-1.5 -top-2">
         <SelectionMark isSelected={isSelected} />
       </View>
     </Touchable>

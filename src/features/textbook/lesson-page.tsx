@@ -24,14 +24,20 @@ import { Text } from '@/ui/text';
 import { AddCharactersDialog } from './add-characters-dialog';
 import { CharacterSection } from './character-section';
 import { listSelectedCharacters } from './character-selection';
+import { PinyinSheetCard } from './pinyin-sheet-card';
 import { useCharacterSelection } from './use-character-selection';
 
-function LessonHeading({ lesson }: { lesson: TextbookLesson }): ReactElement {
+function LessonHeading({ lesson, hint }: { lesson: TextbookLesson; hint?: string }): ReactElement {
   return (
     <View className="gap-1.5">
-      <Text size="caption" tone="accent" isBold>
-        {formatLessonNumber(lesson)}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text size="caption" tone="accent" isBold>
+          {formatLessonNumber(lesson)}
+        </Text>
+        <Text size="caption" tone="textMuted">
+          {hint}
+        </Text>
+      </View>
       {lesson.kind === 'pinyin' ? (
         <PinyinText text={lesson.title} size={28} />
       ) : (
@@ -56,6 +62,7 @@ export function LessonPage({ lesson }: { lesson: TextbookLesson }): ReactElement
   const count = characters.length;
   const pagination = usePagination(count > 0 ? sheet : null);
   const isEmpty = selection.write.length + selection.recognise.length === 0;
+  const isPinyinLesson = lesson.kind === 'pinyin';
 
   const footer = !isEmpty && (
     <NextBar
@@ -67,8 +74,9 @@ export function LessonPage({ lesson }: { lesson: TextbookLesson }): ReactElement
   return (
     <Screen header={<ScreenHeader title={formatVolume(lesson)} />} footer={footer}>
       <ScrollContent>
-        <LessonHeading lesson={lesson} />
-        {isEmpty ? (
+        <LessonHeading lesson={lesson} hint={isEmpty ? undefined : t('lesson.hint')} />
+        {isPinyinLesson && <PinyinSheetCard lesson={lesson} />}
+        {isEmpty && !isPinyinLesson ? (
           <StatusView
             illustration={<PracticeStrip character="读" />}
             title={t('lesson.empty.title')}
@@ -78,7 +86,9 @@ export function LessonPage({ lesson }: { lesson: TextbookLesson }): ReactElement
           </StatusView>
         ) : (
           <>
-            {selection.write.length === 0 && <Notice message={t('lesson.noWriteCharacters')} />}
+            {selection.write.length === 0 && !isPinyinLesson && (
+              <Notice message={t('lesson.noWriteCharacters')} />
+            )}
             <CharacterSection
               name="write"
               options={selection.write}
@@ -86,9 +96,6 @@ export function LessonPage({ lesson }: { lesson: TextbookLesson }): ReactElement
               onAdd={() => setIsAdding(true)}
             />
             {additionNotice !== null && <Notice message={additionNotice} />}
-            <Text size="caption" tone="textMuted">
-              {t('lesson.hint')}
-            </Text>
             {selection.recognise.length > 0 && (
               <CharacterSection
                 name="recognise"

@@ -30,9 +30,10 @@ export function LessonRow({ item }: { item: LessonItem }): ReactElement {
   const { t } = useTranslation('textbook');
   const { lesson, marker, isFirst, isLast } = item;
   const characterCount = [...lesson.recogniseChars].length;
+  const recogniseDetail =
+    characterCount > 0 ? t('list.recogniseOnly', { characterCount }) : t('list.noCharacters');
   const detail =
-    lesson.writeChars ||
-    (characterCount > 0 ? t('list.recogniseOnly', { characterCount }) : t('list.noCharacters'));
+    lesson.writeChars || (lesson.kind === 'pinyin' ? t('list.pinyinOnly') : recogniseDetail);
   const markerText = marker && t(`list.${marker}`);
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>

@@ -32,7 +32,7 @@ async function press(role, name) {
 async function addText(text) {
   await press('button', 'Add characters');
   fireEvent.changeText(screen.getByLabelText('Characters to add'), text);
-  await press('button', 'Add to lesson');
+  await press('button', 'Add');
 }
 
 async function runJob(name) {
@@ -116,6 +116,14 @@ describe('the lesson page', () => {
     await addText('鹅');
 
     expect(await screen.findByRole('checkbox', { name: '鹅 é' })).toBeChecked();
+  });
+
+  test('a pinyin lesson opens a sheet of its finals', async () => {
+    await renderRoute('/textbook/2024-g1-s1-u2-pinyin-1');
+
+    await press('button', 'Write this lesson’s pinyin');
+
+    expect(useDraftStore.getState().draft.content.syllables).toEqual(['a', 'o', 'e']);
   });
 
   test('an addition names the added, existing and removed characters', async () => {
@@ -213,6 +221,16 @@ describe('the whole unit', () => {
 
     expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
     expect(services.printer.printPdf).not.toHaveBeenCalled();
+  });
+
+  test('a combined dictation is saved as one sheet', async () => {
+    const { database } = await renderRoute(UNIT_URL);
+    await press('radio', 'Dictation');
+    await press('switch', 'Combine into one sheet');
+
+    await runJob('Print');
+
+    expect(await listTitles(database)).toEqual(['Grade 1, Semester 1 Unit 1 (Dictation)']);
   });
 
   test('a dictation is saved beside the writing practice', async () => {

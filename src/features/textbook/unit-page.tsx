@@ -16,6 +16,7 @@ import { useSaveSheets } from '@/queries/use-save-sheets';
 import { createPagination } from '@/sheet/page/paginate-sheet';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { CardRow } from '@/ui/card-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -23,10 +24,12 @@ import { ScreenHeader } from '@/ui/screen-header';
 import { ScrollContent } from '@/ui/scroll-content';
 import { SectionHeader } from '@/ui/section-header';
 import { SegmentedControl } from '@/ui/segmented-control';
+import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast-store';
 
 import { UnitSheetRow } from './unit-sheet-row';
+import { useCombinedDraft } from './use-combined-draft';
 import { UNIT_EXERCISES, useUnitDrafts, type UnitExercise } from './use-unit-drafts';
 
 interface UnitPageProps {
@@ -40,22 +43,33 @@ export function UnitPage({ volume, unit, lessons }: UnitPageProps): ReactElement
   const { t } = useTranslation(['textbook', 'common', 'sheet']);
   const [exercise, setExercise] = useState<UnitExercise>('drill');
   const lessonDrafts = useUnitDrafts(lessons, exercise);
+  const [isCombined, setIsCombined] = useState(false);
+  const unitName = `${formatVolume(volume)} ${formatUnit(unit)}`;
+  const combinedDraft = useCombinedDraft(
+    lessonDrafts,
+    t('unit.dictationTitle', { title: unitName }),
+  );
+  const isDictation = exercise === 'dictation';
+  const drafts = useMemo(
+    () =>
+      isDictation && isCombined && combinedDraft
+        ? [combinedDraft]
+        : lessonDrafts.map(({ draft }) => draft),
+    [isDictation, isCombined, combinedDraft, lessonDrafts],
+  );
   const latinFaces = useLatinFaces();
   const saveSheets = useSaveSheets();
   const sendPdf = useSendPdf();
   const job = useExportJob();
   const pageCount = useMemo(
-    () =>
-      latinFaces &&
-      sumBy(lessonDrafts, ({ draft }) => createPagination(draft, latinFaces).pageCount),
-    [lessonDrafts, latinFaces],
+    () => latinFaces && sumBy(drafts, (draft) => createPagination(draft, latinFaces).pageCount),
+    [drafts, latinFaces],
   );
-  const count = lessonDrafts.length;
+  const count = drafts.length;
   const skippedTitles = lessons.flatMap(({ title, writeChars }) => (writeChars ? [] : title));
 
   function sendUnit(action: 'pdf' | 'print'): void {
-    const drafts = lessonDrafts.map(({ draft }) => draft);
-    const title = `${formatVolume(volume)} ${formatUnit(unit)} ${t(`unit.exercise.${exercise}`)}`;
+    const title = `${unitName} ${t(`unit.exercise.${exercise}`)}`;
     job.start(action, async (onProgress) => {
       await saveSheets.mutateAsync(drafts);
       await sendPdf(action, drafts, { title, onProgress });
@@ -97,6 +111,11 @@ export function UnitPage({ volume, unit, lessons }: UnitPageProps): ReactElement
         <Text size="caption" tone="textMuted">
           {t(`unit.description.${exercise}`)}
         </Text>
+        {isDictation && lessonDrafts.length > 1 && (
+          <Card className="px-4 py-1">
+            <SwitchRow label={t('unit.combine')} isOn={isCombined} onChange={setIsCombined} />
+          </Card>
+        )}
         <View>
           <SectionHeader
             title={formatUnit(unit)}
@@ -108,7 +127,11 @@ export function UnitPage({ volume, unit, lessons }: UnitPageProps): ReactElement
             }
           />
           {lessonDrafts.map(({ lesson, draft }, index) => (
-            <CardRow key={lesson.id} isFirst={index === 0} isLast={index === count - 1}>
+            <CardRow
+              key={lesson.id}
+              isFirst={index === 0}
+              isLast={index === lessonDrafts.length - 1}
+            >
               <UnitSheetRow lesson={lesson} draft={draft} />
             </CardRow>
           ))}
