@@ -11,8 +11,8 @@ export default {
     await page.getByRole('textbox').waitFor();
   },
   'removed-symbols': async (page, t) => {
-    await openWithText(page, `${POEM}🌸 OK`);
-    await page.getByText(t('textInput:removed', { characters: '🌸 O K' })).waitFor();
+    await openWithText(page, `${POEM}★ OK`);
+    await page.getByText(t('textInput:removed', { characters: '★ O K' })).waitFor();
   },
   'too-many-pages': async (page, t) => {
     await openWithText(page, POEM.repeat(60));

@@ -16,7 +16,13 @@ export function TabHeader({ title, action }: { title: string; action?: ReactNode
       {i18n.language === 'zh-Hans' ? (
         <ScriptText role="heading" text={title} size={34} />
       ) : (
-        <Text role="heading" size="display" isBold style={{ fontFamily: SERIF_FONT_FAMILY }}>
+        <Text
+          role="heading"
+          size="display"
+          isBold
+          maxFontSizeMultiplier={1}
+          style={{ fontFamily: SERIF_FONT_FAMILY }}
+        >
           {title}
         </Text>
       )}

@@ -36,10 +36,8 @@ export function CollectionRow({ id, pieceCount }: ClassicCollection): ReactEleme
       }
     >
       <View className="gap-1.5 py-2 pl-0.5">
-        <View className="flex-row items-center justify-between gap-2">
-          <View className="flex-1">
-            <ScriptText text={name} size={23} />
-          </View>
+        <View className="flex-row flex-wrap items-end gap-x-2">
+          <ScriptText text={name} size={23} />
           <Text size="caption" tone="textMuted">
             {countText}
           </Text>

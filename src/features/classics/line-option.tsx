@@ -10,7 +10,7 @@ import { Touchable } from '@/ui/touchable';
 import type { VerseLine } from './list-verse-lines';
 
 const MIN_CELL_SIZE = 24;
-const MAX_CELL_SIZE = 48;
+const MAX_CELL_SIZE = 56;
 const CLAUSE_GAP = 8;
 /** Screen padding, card border, row padding and the selection mark with its gap. */
 const RESERVED_WIDTH = 2 * 16 + 2 + 2 * 12 + 22 + 10;

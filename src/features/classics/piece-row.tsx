@@ -24,17 +24,15 @@ export function PieceRow({ piece, searchText }: PieceRowProps): ReactElement {
       onPress={() => router.navigate(`/classics/piece/${piece.id}`)}
     >
       <View className="gap-1.5 py-1">
-        <View className="flex-row items-center justify-between gap-3">
-          <View className="flex-1">
-            <ScriptText text={title} size={21} />
-          </View>
+        <ScriptText text={title} size={21} />
+        <View className="flex-row gap-2">
           <Text size="caption" tone="accent">
             {attribution}
           </Text>
+          <Text size="caption" tone="textMuted" numberOfLines={1} className="flex-1">
+            {getExcerpt(piece.lines, searchText)}
+          </Text>
         </View>
-        <Text size="caption" tone="textMuted" numberOfLines={1}>
-          {getExcerpt(piece.lines, searchText)}
-        </Text>
       </View>
     </LinkRow>
   );

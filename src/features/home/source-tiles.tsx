@@ -31,11 +31,14 @@ const COLUMN_COUNT = 3;
 const CELL_SIZE_PER_WIDTH = 0.12;
 const MIN_CELL_SIZE = 34;
 const MAX_CELL_SIZE = 68;
+/** In a narrower row, in points, the longest Chinese label would break inside a word. */
+const MIN_CAPTION_WIDTH = 320;
 
 export function SourceTiles(): ReactElement {
   const { t } = useTranslation('home');
   const { width, onLayout } = useLayoutSize();
   const cellSize = clamp(Math.round(width * CELL_SIZE_PER_WIDTH), MIN_CELL_SIZE, MAX_CELL_SIZE);
+  const labelSize = width > 0 && width < MIN_CAPTION_WIDTH ? 'footnote' : 'caption';
   return (
     <View onLayout={onLayout} className="gap-2.5">
       {chunk(TILES, COLUMN_COUNT).map((row, rowIndex) => (
@@ -52,7 +55,7 @@ export function SourceTiles(): ReactElement {
                 <Miniature cellSize={cellSize} />
               </View>
               <View className="min-h-9 grow justify-center pt-1">
-                <Text size="caption" className="text-center">
+                <Text size={labelSize} className="text-center">
                   {t(`tiles.${name}`)}
                 </Text>
               </View>

@@ -31,7 +31,7 @@ export const editor = defineMessages({
       fullScreen: 'Full screen',
       zoomHint: 'Pinch or double-tap to zoom',
       pageLimit:
-        'This layout needs {{pageCount}} pages, and a sheet holds {{maxPageCount}}. Smaller cells need fewer.',
+        'This layout needs {{pageCount}} pages; the limit is {{maxPageCount}}. Smaller cells take fewer pages.',
     },
     fallback: {
       notice: 'Not in this typeface, so shown in regular script: {{characters}}',
@@ -69,7 +69,7 @@ export const editor = defineMessages({
     showDate: 'Name and date line',
     readings: {
       title: 'Check readings',
-      hint: 'These characters have more than one reading. A choice changes only that one.',
+      hint: 'These characters have several readings. Your choice applies to that place only.',
       erhua: '-r',
     },
     export: {
@@ -125,7 +125,12 @@ export const editor = defineMessages({
     },
     newProblems: '换一批题',
     newProblemsHint: '题目会随字帖一起保存，不换就不会变。',
-    exercise: { label: '练法', drill: '逐字练习', passage: '整篇抄写', dictation: '看拼音写词' },
+    exercise: {
+      label: '练习方式',
+      drill: '逐字练习',
+      passage: '整篇抄写',
+      dictation: '看拼音写词语',
+    },
     dictationHint: '字帖上只印拼音，由孩子写出词语。',
     showPinyin: '拼音',
     showStrokeOrder: '笔顺',
@@ -136,8 +141,8 @@ export const editor = defineMessages({
       hei: '笔画粗细一致，便于看清结构。',
       hand: '毛笔手写风格，适合有基础的练习者。',
     },
-    gridLocked: '控笔练习固定使用空白底，不加格子。',
-    cellSize: { label: '大小', '12mm': '小 12 mm', '15mm': '中 15 mm', '20mm': '大 20 mm' },
+    gridLocked: '控笔训练不印格子，固定用空白底。',
+    cellSize: { label: '大小', '12mm': '小 12mm', '15mm': '中 15mm', '20mm': '大 20mm' },
     gridColor: { label: '颜色', green: '绿色', red: '红色', gray: '灰色' },
     repeats: { cells: '每字格数', rows: '每句行数' },
     fadeCount: { cells: '描红格数', rows: '描红行数', copies: '描红遍数' },

@@ -47,7 +47,7 @@ export function ControlTabs({ sheet, onChange }: ControlsProps): ReactElement {
   return (
     <View className="bg-surface">
       <View className="w-full max-w-content self-center">
-        <View role="tablist" className="mx-4 flex-row border-b border-border">
+        <View role="tablist" className="mx-2 flex-row border-b border-border min-[380px]:mx-4">
           {sectionIds.map((sectionId) => (
             <Tab
               key={sectionId}

@@ -16,9 +16,9 @@ export function PageIndicator({ pageNumber, pageCount }: PageIndicatorProps): Re
       accessible
       role="status"
       aria-label={t('preview.page', { pageNumber, pageCount })}
-      className="absolute bottom-2.5 right-1.5 rounded-full border border-border bg-surface px-2 py-0.5"
+      className="absolute bottom-2.5 right-1 rounded-full border border-border bg-surface px-2 py-0.5"
     >
-      <Text size="caption">{`${pageNumber} / ${pageCount}`}</Text>
+      <Text size="caption">{`${pageNumber}/${pageCount}`}</Text>
     </View>
   );
 }

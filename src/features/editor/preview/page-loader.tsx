@@ -12,8 +12,8 @@ import { ScrollContent } from '@/ui/scroll-content';
 
 import type { Size } from './zoom';
 
-/** Minimum space around a page, in points. */
-const PAGE_MARGIN = 10;
+/** Minimum space above and below a page, in points. */
+const VERTICAL_MARGIN = 10;
 
 export interface LoadedPage {
   page: Page;
@@ -28,6 +28,8 @@ interface PageLoaderProps {
   pagination: Pagination;
   pageIndex: number;
   viewport: Size;
+  /** Minimum space on each side of the page, in points. */
+  sideMargin: number;
   children: (loadedPage: LoadedPage) => ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function PageLoader({
   pagination,
   pageIndex,
   viewport,
+  sideMargin,
   children,
 }: PageLoaderProps): ReactElement {
   const { t } = useTranslation('editor');
@@ -56,8 +59,8 @@ export function PageLoader({
   const page = query.data;
   const { widthMm, heightMm } = page ?? PAPER_SIZES[sheet.layout.paper];
   const aspectRatio = widthMm / heightMm;
-  const maxHeight = Math.max(0, viewport.height - 2 * PAGE_MARGIN);
-  const pageWidth = Math.floor(Math.min(viewport.width - 2 * PAGE_MARGIN, maxHeight * aspectRatio));
+  const maxHeight = Math.max(0, viewport.height - 2 * VERTICAL_MARGIN);
+  const pageWidth = Math.floor(Math.min(viewport.width - 2 * sideMargin, maxHeight * aspectRatio));
   const position = t('preview.page', { pageNumber: pageIndex + 1, pageCount });
   return (
     <View aria-busy={query.isFetching} className="flex-1 items-center justify-center">

@@ -10,6 +10,7 @@ import { PageLoader, type LoadedPage } from './page-loader';
 
 /** Scroll offsets are rounded to pixels, so a page at rest can be this many points off. */
 const REST_TOLERANCE = 2;
+const DEFAULT_SIDE_MARGIN = 10;
 
 export interface PageSelection {
   pagination: Pagination;
@@ -19,12 +20,15 @@ export interface PageSelection {
 
 interface PagePagerProps extends PageSelection {
   isScrollEnabled?: boolean;
+  /** Minimum space on each side of a page, in points. */
+  sideMargin?: number;
   renderPage: (loadedPage: LoadedPage) => ReactNode;
 }
 
 /** Pages sideways. Only the current page, and during a swipe its neighbour, is composed. */
 export function PagePager({
   isScrollEnabled = true,
+  sideMargin = DEFAULT_SIDE_MARGIN,
   renderPage,
   pagination,
   pageIndex,
@@ -73,7 +77,12 @@ export function PagePager({
           {range(pagination.pageCount).map((index) => (
             <View key={index} style={{ width, height }}>
               {(index === pageIndex || index === neighborIndex) && (
-                <PageLoader pagination={pagination} pageIndex={index} viewport={{ width, height }}>
+                <PageLoader
+                  pagination={pagination}
+                  pageIndex={index}
+                  viewport={{ width, height }}
+                  sideMargin={sideMargin}
+                >
                   {renderPage}
                 </PageLoader>
               )}

@@ -16,6 +16,10 @@ import { PageLimitView } from './page-limit-view';
 import { PagePager } from './page-pager';
 import { PageTurnButtons } from './page-turn-buttons';
 
+/** Keeps the page clear of the overlay buttons and the page indicator, in points. */
+const SIDE_MARGIN = 46;
+const PAGE_STYLE = { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.14)' };
+
 interface PreviewPaneProps {
   /** From `usePagination`. */
   paginationResult: PaginationResult | undefined;
@@ -46,9 +50,15 @@ export function PreviewPane({ paginationResult, ...pageProps }: PreviewPaneProps
     <View className="flex-1">
       <PagePager
         {...pagerProps}
+        sideMargin={SIDE_MARGIN}
         renderPage={({ page, pageWidth, label }) => (
           // A screen reader reaches the page itself, and opens full screen with the button below.
-          <Pressable accessible={false} tabIndex={-1} onPress={() => setIsFullScreen(true)}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => setIsFullScreen(true)}
+            style={PAGE_STYLE}
+          >
             <PageView page={page} width={pageWidth} label={label} />
           </Pressable>
         )}
