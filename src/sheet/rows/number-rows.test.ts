@@ -51,3 +51,10 @@ test('a sum is not traced, and leaves a cell for a two-digit answer', async () =
   expect(getMarkBounds(listMarks(page, 'model')[0]).right).toBeLessThan(45);
   expect(getMarkBounds(listMarks(page, 'border')[0]).right).toBe(60);
 });
+
+test('empty blocks complete the last row of sums', async () => {
+  const page = await loadFirstPage(buildNumbers('9 × 9 ='));
+
+  const blocks = listMarks(page, 'border').map(getMarkBounds);
+  expect(blocks.filter(({ top }) => top === 37).map(({ left }) => left)).toEqual([15, 82.5, 150]);
+});

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { CELL_UNITS } from '../geometry/grid-outlines';
 import { NUMBER_OUTLINES } from '../geometry/number-outlines';
@@ -79,7 +79,7 @@ function createCopyGroups(layout: Layout, line: string, emptyRow: Row): Row[][] 
     .map((part) => createCopyRows(layout, (ink) => createCopyRow(layout, part, [ink]), emptyRow));
 }
 
-/** Sets `sums` in equal columns, each in its own block of cells. */
+/** Sets `sums` in equal columns, each in its own block of cells. Empty blocks complete a row. */
 function createSumGroups(layout: Layout, sums: readonly string[]): Row[][] {
   const columnCount = getMaxColumnCount(layout);
   const cellCount = Math.max(0, ...sums.map(getSumCellCount));
@@ -89,13 +89,15 @@ function createSumGroups(layout: Layout, sums: readonly string[]): Row[][] {
   const pitchCells = (columnCount - cellCount) / Math.max(1, sumsPerRow - 1);
   return chunk(sums, sumsPerRow).map((rowSums) => [
     createRow(layout, rowSums.join(' '), (position) =>
-      rowSums.flatMap((sum, index) => [
+      range(sumsPerRow).flatMap((index) => [
         ...createGridMarks(layout, {
           ...position,
           xMm: position.xMm + index * pitchCells * layout.cellSizeMm,
           cellCount,
         }),
-        ...createLineMarks(layout, sum, MODEL_INK, position, index * pitchCells),
+        ...(rowSums[index]
+          ? createLineMarks(layout, rowSums[index], MODEL_INK, position, index * pitchCells)
+          : []),
       ]),
     ),
   ]);
