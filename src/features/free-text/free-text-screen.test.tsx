@@ -149,6 +149,14 @@ test.each([
   expect(getField()).toHaveDisplayValue('好好学习，天天向上');
 });
 
+test('a dictation does not offer "Remove duplicates"', async () => {
+  await enterText('一心一意');
+
+  await pressControl('radio', 'Dictation');
+
+  expect(screen.queryByText('Remove duplicates')).not.toBeOnTheScreen();
+});
+
 test('text is kept after leaving the screen', async () => {
   await enterText('春天');
   await pressControl('button', 'Back');

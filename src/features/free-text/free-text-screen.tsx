@@ -78,7 +78,8 @@ export function FreeTextScreen(): ReactElement {
   const passageButton = passagePagination?.status === 'ok' && (
     <TextButton text={t('usePassage')} onPress={() => setExercise('passage')} />
   );
-  const removeDuplicatesButton = hasDuplicates(content) && (
+  // Removing a repeated character would break the words of a dictation.
+  const removeDuplicatesButton = exercise !== 'dictation' && hasDuplicates(content) && (
     <TextButton
       text={t('removeDuplicates')}
       onPress={() => replaceText(removeDuplicateCharacters(text), t('duplicatesRemoved'))}
