@@ -57,14 +57,14 @@ export function AddCharactersDialog({
             label={t('common:cancel')}
             variant="secondary"
             onPress={onClose}
-            className="flex-1"
+            className="flex-auto"
           />
           <Button
             label={t('add.submit')}
             isDisabled={text.trim() === ''}
             isBusy={addition.isPending}
             onPress={() => addition.mutate()}
-            className="flex-1"
+            className="flex-auto"
           />
         </View>
       }

@@ -32,7 +32,7 @@ async function press(role, name) {
 async function addText(text) {
   await press('button', 'Add characters');
   fireEvent.changeText(screen.getByLabelText('Characters to add'), text);
-  await press('button', 'Add');
+  await press('button', 'Add to lesson');
 }
 
 async function runJob(name) {

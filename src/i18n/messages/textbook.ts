@@ -68,7 +68,7 @@ export const textbook = defineMessages({
       message: 'Type or paste the characters. Their pinyin is added for you.',
       label: 'Characters to add',
       placeholder: 'For example 春天',
-      submit: 'Add',
+      submit: 'Add to lesson',
       noCharacters: 'There are no Chinese characters here that can be printed.',
       tooMany: 'A lesson takes up to {{limit}} added characters. Use Free text for more.',
       failed: 'Could not look up these characters. Please try again.',
