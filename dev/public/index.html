@@ -10,6 +10,8 @@
       html, body { height: 100%; }
       body { overflow: hidden; background: #ddd5c6; }
       #root { display: flex; height: 100%; margin: 0 auto; overflow: hidden; }
+      /* A field draws its own focus state, as it does on a phone. */
+      input, textarea { outline: none; }
       /* A desktop window shows the app in a phone-width column. */
       @media (min-width: 900px) and (pointer: fine) { #root { max-width: 390px; } }
     </style>

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './text';
+import { useEntranceProgress } from './use-entrance-progress';
+
+const ENTRANCE_TIMING = { duration: 160, easing: Easing.out(Easing.quad) };
 
 interface DialogProps {
   title: string;
@@ -18,6 +22,8 @@ interface DialogProps {
 /** A modal card, open for as long as it is mounted. It covers toasts, so show errors inside it. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const entranceProgress = useEntranceProgress(ENTRANCE_TIMING);
+  const entranceStyle = useAnimatedStyle(() => ({ opacity: entranceProgress.get() }));
   return (
     // No native animation: iOS drops a share sheet that is presented while a modal animates out.
     <Modal
@@ -28,35 +34,37 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        className="absolute inset-0 bg-black/50"
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: 'center' }}
-      >
-        <View
-          className="w-[88%] max-w-[400px] shrink gap-4 self-center rounded-3xl border border-border bg-background p-5"
-          style={{ marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }}
+      <Animated.View style={[{ flex: 1 }, entranceStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 bg-black/50"
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: 'center' }}
         >
-          <View className="gap-1.5">
-            <Text role="heading" size="body" isBold numberOfLines={3}>
-              {title}
-            </Text>
-            {message !== undefined && <Text tone="textMuted">{message}</Text>}
+          <View
+            className="w-[88%] max-w-[400px] shrink gap-4 self-center rounded-3xl border border-border bg-background p-5"
+            style={{ marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }}
+          >
+            <View className="gap-1.5">
+              <Text role="heading" size="body" isBold numberOfLines={3}>
+                {title}
+              </Text>
+              {message !== undefined && <Text tone="textMuted">{message}</Text>}
+            </View>
+            {children !== undefined && (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3">
+                {children}
+              </ScrollView>
+            )}
+            <View className="gap-2">{actions}</View>
           </View>
-          {children !== undefined && (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3">
-              {children}
-            </ScrollView>
-          )}
-          <View className="gap-2">{actions}</View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }

@@ -20,8 +20,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View className="flex-row items-center gap-2 rounded-xl bg-surfaceMuted pl-3">
-      <Icon icon={Search} tone="textMuted" size={18} />
+    <View className="justify-center">
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -34,8 +33,11 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
-        className="min-h-11 min-w-0 flex-1 py-0 text-[15px] text-text"
+        className="min-h-11 rounded-xl border border-surfaceMuted bg-surfaceMuted py-0 pl-[38px] pr-11 text-[15px] text-text focus:border-controlBorder focus:bg-surface"
       />
+      <View className="pointer-events-none absolute left-3">
+        <Icon icon={Search} tone="textMuted" size={18} />
+      </View>
       {value !== '' && (
         <IconButton
           icon={X}
@@ -43,6 +45,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
           tone="textMuted"
           label={t('clearSearch')}
           onPress={() => onChangeText('')}
+          className="absolute right-0"
         />
       )}
     </View>

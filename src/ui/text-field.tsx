@@ -20,7 +20,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  const borderClass = error ? 'border-accent' : 'border-border';
+  const borderClass = error ? 'border-accent' : 'border-border focus:border-controlBorder';
   return (
     <View className={`gap-1.5 ${className}`}>
       <TextInput
