@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PdfProgress } from '@/export/create-pdf';
-import { Card } from '@/ui/card';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 
-/** Floats at the bottom of its parent while an export of several pages runs. */
+/** Floats like a toast at the bottom of its parent while an export of several pages runs. */
 export function ExportProgress({
   progress,
 }: {
@@ -16,15 +15,17 @@ export function ExportProgress({
   const { t } = useTranslation('sheet');
   if (!progress || progress.pageCount === 1) return null;
   return (
-    <Card className="absolute inset-x-4 bottom-3 gap-2 p-3.5">
+    <View className="absolute inset-x-4 bottom-3 gap-2 rounded-2xl bg-text p-3.5">
       <View className="flex-row justify-between">
-        <Text isBold>{t('export.preparing')}</Text>
-        <Text tone="textMuted">{t('export.progress', { ...progress })}</Text>
+        <Text tone="background" isBold>
+          {t('export.preparing')}
+        </Text>
+        <Text tone="background">{t('export.progress', { ...progress })}</Text>
       </View>
       <ProgressBar
         label={t('export.preparing')}
         fraction={progress.completedPageCount / progress.pageCount}
       />
-    </Card>
+    </View>
   );
 }

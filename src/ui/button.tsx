@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { Spinner } from './spinner';
@@ -9,6 +10,7 @@ import { Touchable } from './touchable';
 const VARIANTS = {
   primary: { backgroundClass: 'bg-accent', tone: 'onAccent' },
   secondary: { backgroundClass: 'bg-surfaceMuted', tone: 'text' },
+  destructive: { backgroundClass: 'bg-accentMuted', tone: 'accent' },
 } as const;
 
 interface ButtonProps {
@@ -38,13 +40,22 @@ export function Button({
       onPress={isBusy ? undefined : onPress}
       isDisabled={isDisabled}
       aria-busy={isBusy}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-[14px] px-4 py-1 ${backgroundClass} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center rounded-[14px] px-4 py-1 ${backgroundClass} ${className}`}
     >
-      {isBusy && <Spinner tone={tone} />}
-      {!isBusy && icon && <Icon icon={icon} tone={tone} />}
-      <Text size="body" tone={tone} isBold={variant === 'primary'} className="shrink text-center">
-        {label}
-      </Text>
+      {/* The label keeps its space under the spinner, so that the button does not change size. */}
+      <View
+        className={`shrink flex-row items-center gap-2 ${isBusy ? 'opacity-0' : 'opacity-100'}`}
+      >
+        {icon && <Icon icon={icon} tone={tone} />}
+        <Text size="body" tone={tone} isBold={variant === 'primary'} className="shrink text-center">
+          {label}
+        </Text>
+      </View>
+      {isBusy && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner tone={tone} />
+        </View>
+      )}
     </Touchable>
   );
 }

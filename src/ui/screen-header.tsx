@@ -32,7 +32,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
       </View>
       <View className="shrink">
         {typeof title === 'string' ? (
-          <Text role="heading" size="body" isBold numberOfLines={2} className="text-center">
+          <Text role="heading" size="body" isBold numberOfLines={2} className="px-2 text-center">
             {title}
           </Text>
         ) : (

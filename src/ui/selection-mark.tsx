@@ -22,7 +22,7 @@ export function SelectionMark({ isSelected, order }: SelectionMarkProps): ReactE
         <Icon icon={Check} tone="onAccent" size={14} strokeWidth={3} />
       )}
       {isSelected && order !== undefined && (
-        <Text size="caption" tone="onAccent" isBold className="px-1">
+        <Text size="caption" tone="onAccent" isBold className="px-1.5">
           {order}
         </Text>
       )}
