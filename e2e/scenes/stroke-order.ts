@@ -1,4 +1,4 @@
-import { getButton } from '../support/app';
+import { getButton, receiveDownload } from '../support/app';
 import { createTouchscreen, getMedians } from '../support/strokes';
 
 async function searchFor(page, text) {
@@ -10,6 +10,13 @@ export default {
   suggestions: async (page) => {
     await page.goto('/stroke-order');
     await getButton(page, '永 yǒng').waitFor();
+  },
+  'lesson-suggestions': async (page, t) => {
+    await page.goto('/textbook/unit?grade=2&semester=1&unit=1');
+    await receiveDownload(page, () => getButton(page, t('textbook:unit.exportPdf')).click());
+    await getButton(page, t('back')).click();
+    await getButton(page, t('home:tiles.strokeOrder')).click();
+    await page.getByText(t('strokeOrder:search.nextLesson', { title: '' })).waitFor();
   },
   'pinyin-results': async (page) => {
     await searchFor(page, 'zhuang');

@@ -33,7 +33,7 @@ export function StepStrip({ strokeData, currentIndex, onSelect }: StepStripProps
       onLayout={onLayout}
       showsHorizontalScrollIndicator={false}
       className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="grow justify-evenly px-4"
+      contentContainerClassName="grow justify-center px-4"
     >
       {strokeData.strokes.map((_, strokeIndex) => (
         <StrokeStep

@@ -8,28 +8,38 @@ import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 
+import type { ResultAction } from './trace/result-bar';
 import { TracePractice } from './trace/trace-practice';
 import { UnavailableView } from './unavailable-view';
 import { useCharacterParams } from './use-character-params';
 import { useStrokeData } from './use-stroke-data';
 
-function findNextCharacter(characters: string[], character: string): string | undefined {
-  const index = characters.indexOf(character);
-  return index === -1 ? undefined : characters[index + 1];
-}
-
 export function TraceScreen(): ReactElement {
   const { t } = useTranslation('strokeOrder');
   const { character, characters } = useCharacterParams();
   const query = useStrokeData(character);
-  const nextCharacter = character && findNextCharacter(characters, character);
+  const index = characters.indexOf(character ?? '');
+  const isInSequence = index !== -1 && characters.length > 1;
+  const nextCharacter = isInSequence ? characters[index + 1] : undefined;
   // Loaded in advance, so that "Next character" shows no loading state.
   useStrokeData(nextCharacter);
   if (character === undefined) return <NotFoundScreen />;
 
-  const openNextCharacter = nextCharacter
-    ? (): void => router.setParams({ character: nextCharacter })
-    : undefined;
+  function getSequenceAction(): ResultAction | undefined {
+    if (!isInSequence) return undefined;
+    if (nextCharacter === undefined) {
+      return { label: t('result.openLog'), onPress: () => router.dismissTo('/practice-log') };
+    }
+    return {
+      label: t('result.nextCharacter'),
+      onPress: () => router.setParams({ character: nextCharacter }),
+    };
+  }
+
+  const sequenceAction = getSequenceAction();
+  const title = isInSequence
+    ? t('trace.sequenceTitle', { number: index + 1, total: characters.length })
+    : t('trace.title');
   if (query.data) {
     return (
       <>
@@ -37,24 +47,19 @@ export function TraceScreen(): ReactElement {
         <Stack.Screen options={{ gestureEnabled: false }} />
         <TracePractice
           key={character}
+          title={title}
           strokeData={query.data}
-          onNextCharacter={openNextCharacter}
+          sequenceAction={sequenceAction}
         />
       </>
     );
   }
   return (
-    <Screen header={<ScreenHeader title={t('trace.title')} />}>
+    <Screen header={<ScreenHeader title={title} />}>
       <QueryView query={query}>
         {() => (
           <UnavailableView character={character}>
-            {openNextCharacter && (
-              <Button
-                variant="secondary"
-                label={t('result.nextCharacter')}
-                onPress={openNextCharacter}
-              />
-            )}
+            {sequenceAction && <Button variant="secondary" {...sequenceAction} />}
           </UnavailableView>
         )}
       </QueryView>

@@ -13,6 +13,8 @@ import { useLayoutSize } from '@/ui/use-layout-size';
 import { CharacterTile } from './character-tile';
 
 const MIN_TILE_SIZE = 60;
+/** Makes the tiles larger on a tablet. */
+const MAX_COLUMN_COUNT = 6;
 const TILE_GAP = 10;
 const HORIZONTAL_PADDING = 16;
 const ESTIMATED_ROW_HEIGHT = 96;
@@ -52,7 +54,7 @@ export function CharacterGrid({
   const padding = useContentPadding();
   const { width, onLayout } = useLayoutSize();
   const rowWidth = width - 2 * HORIZONTAL_PADDING + TILE_GAP;
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP));
+  const columnCount = Math.min(Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP)), MAX_COLUMN_COUNT);
   const tileSize = Math.floor(rowWidth / columnCount) - TILE_GAP;
 
   function openCharacter(character: string, { matches, isSequence }: CharacterSection): void {

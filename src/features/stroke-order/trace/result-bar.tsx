@@ -4,23 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '@/ui/bottom-bar';
 import { Button } from '@/ui/button';
 
-interface ResultBarProps {
-  onAgain: () => void;
-  onMakeSheet: () => void;
-  /** If undefined, "Make a sheet" is the primary action. */
-  onNextCharacter: (() => void) | undefined;
+export interface ResultAction {
+  label: string;
+  onPress: () => void;
 }
 
-export function ResultBar({ onAgain, onMakeSheet, onNextCharacter }: ResultBarProps): ReactElement {
+interface ResultBarProps {
+  onAgain: () => void;
+  primaryAction: ResultAction;
+}
+
+export function ResultBar({ onAgain, primaryAction }: ResultBarProps): ReactElement {
   const { t } = useTranslation('strokeOrder');
   return (
     <BottomBar>
       <Button variant="secondary" label={t('result.again')} onPress={onAgain} className="grow" />
-      <Button
-        label={t(onNextCharacter ? 'result.nextCharacter' : 'makeSheet')}
-        onPress={onNextCharacter ?? onMakeSheet}
-        className="shrink grow"
-      />
+      <Button {...primaryAction} className="shrink grow" />
     </BottomBar>
   );
 }

@@ -2,27 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ScriptText } from '@/components/script-text';
 import type { TraceResult } from '@/strokes/trace-session';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 
+import { GradeSeal, type Grade } from './grade-seal';
 import { useSaveAttempt } from './use-save-attempt';
 
 const MIN_GOOD_FRACTION = 0.6;
 const MAX_LISTED_STROKE_COUNT = 5;
-/** What a teacher stamps on homework: excellent, good, diligent. */
-const SEAL_CHARACTERS = { perfect: '优', good: '好', finished: '勤' } as const;
+const LAYOUTS = {
+  regular: { sealSize: 80, containerClass: 'gap-4', textClass: 'text-center' },
+  compact: { sealSize: 56, containerClass: 'flex-row justify-center gap-4', textClass: '' },
+};
 
 interface ResultSummaryProps {
   character: string;
   result: TraceResult;
-  /** Leaves out the seal, on a short screen. */
+  /** Puts the seal beside the text, on a short screen. */
   isCompact: boolean;
 }
 
-function getGrade({ strokesCorrect, strokesTotal }: TraceResult): keyof typeof SEAL_CHARACTERS {
+function getGrade({ strokesCorrect, strokesTotal }: TraceResult): Grade {
   if (strokesCorrect === strokesTotal) return 'perfect';
   return strokesCorrect / strokesTotal >= MIN_GOOD_FRACTION ? 'good' : 'finished';
 }
@@ -33,6 +35,7 @@ export function ResultSummary({ character, result, isCompact }: ResultSummaryPro
   const { hasFailed, retry } = useSaveAttempt(character, result);
   const { strokesCorrect, strokesTotal, missedStrokeIndexes } = result;
   const grade = getGrade(result);
+  const { sealSize, containerClass, textClass } = LAYOUTS[isCompact ? 'compact' : 'regular'];
 
   function getAdvice(): string {
     const count = missedStrokeIndexes.length;
@@ -44,24 +47,19 @@ export function ResultSummary({ character, result, isCompact }: ResultSummaryPro
 
   return (
     <View className="my-auto gap-2">
-      <View role="status" aria-live="polite" className="items-center gap-0.5">
-        {!isCompact && (
-          <View
-            aria-hidden
-            className="mb-3 h-[72px] w-[72px] -rotate-6 items-center justify-center rounded-2xl bg-accent"
-          >
-            <ScriptText text={SEAL_CHARACTERS[grade]} size={52} tone="onAccent" />
-          </View>
-        )}
-        <Text role="heading" size="title" isBold className="text-center">
-          {t(`result.${grade}`)}
-        </Text>
-        <Text size="body" tone="success" isBold className="text-center">
-          {t('result.score', { correct: strokesCorrect, count: strokesTotal })}
-        </Text>
-        <Text tone="textMuted" className="text-center">
-          {getAdvice()}
-        </Text>
+      <View role="status" aria-live="polite" className={`items-center ${containerClass}`}>
+        <GradeSeal grade={grade} size={sealSize} />
+        <View className="shrink gap-0.5">
+          <Text role="heading" size="title" isBold className={textClass}>
+            {t(`result.${grade}`)}
+          </Text>
+          <Text size="body" tone="success" isBold className={textClass}>
+            {t('result.score', { correct: strokesCorrect, count: strokesTotal })}
+          </Text>
+          <Text tone="textMuted" className={textClass}>
+            {getAdvice()}
+          </Text>
+        </View>
       </View>
       {hasFailed && (
         <Notice

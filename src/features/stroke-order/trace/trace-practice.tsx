@@ -16,7 +16,7 @@ import { TextButton } from '@/ui/text-button';
 import { useLayoutSize } from '@/ui/use-layout-size';
 
 import { InlineDemonstration } from './inline-demonstration';
-import { ResultBar } from './result-bar';
+import { ResultBar, type ResultAction } from './result-bar';
 import { ResultBoard } from './result-board';
 import { ResultSummary } from './result-summary';
 import { TraceCanvas } from './trace-canvas';
@@ -32,13 +32,18 @@ const MIN_SPARE_HEIGHT_FOR_STRIP = 190;
 const MAX_HEIGHT_WITHOUT_STRIP = 640;
 
 interface TracePracticeProps {
+  title: string;
   strokeData: StrokeData;
-  /** Undefined if no character follows. */
-  onNextCharacter: (() => void) | undefined;
+  /** The primary action of the result. Undefined for a character outside a sequence. */
+  sequenceAction: ResultAction | undefined;
 }
 
 /** One character's tracing and its result. Nothing scrolls vertically, so no stroke is stolen. */
-export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProps): ReactElement {
+export function TracePractice({
+  title,
+  strokeData,
+  sequenceAction,
+}: TracePracticeProps): ReactElement {
   const { t } = useTranslation('strokeOrder');
   const { character, strokes } = strokeData;
   const makeSheet = useMakeSheet();
@@ -68,17 +73,14 @@ export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProp
     );
   }
 
+  const sheetAction = { label: t('makeSheet'), onPress: (): void => makeSheet(character) };
   const headerAction = result ? (
-    onNextCharacter && <TextButton text={t('makeSheet')} onPress={() => makeSheet(character)} />
+    sequenceAction && <TextButton text={sheetAction.label} onPress={sheetAction.onPress} />
   ) : (
     <TextButton text={t('trace.restart')} onPress={restart} />
   );
   const footer = result ? (
-    <ResultBar
-      onAgain={restart}
-      onMakeSheet={() => makeSheet(character)}
-      onNextCharacter={onNextCharacter}
-    />
+    <ResultBar onAgain={restart} primaryAction={sequenceAction ?? sheetAction} />
   ) : (
     <TracingBar
       isWatching={isWatching}
@@ -89,10 +91,7 @@ export function TracePractice({ strokeData, onNextCharacter }: TracePracticeProp
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('trace.title')} action={headerAction} />}
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title={title} action={headerAction} />} footer={footer}>
       <View className="flex-1 gap-2 px-4 pb-4" onLayout={onLayout}>
         {result ? (
           <ResultSummary character={character} result={result} isCompact={!hasRoomForStrip} />
