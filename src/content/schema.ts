@@ -132,6 +132,8 @@ export const licences = sqliteTable('licences', {
   licenceName: text('licence_name').notNull(),
   /** Copyright lines and a description of this project's modifications, where they apply. */
   notice: text('notice'),
+  /** The Chinese translation of `notice`, where it is more than a copyright line. */
+  chineseNotice: text('chinese_notice'),
   text: text('text').notNull(),
 });
 

@@ -24,6 +24,9 @@ function Paragraphs({ text }: { text: string }): ReactElement[] {
 }
 
 function LicenceText({ licence }: { licence: Licence }): ReactElement {
+  const { i18n } = useTranslation();
+  const translatedNotice = i18n.language === 'zh-Hans' ? licence.chineseNotice : null;
+  const notice = translatedNotice ?? licence.notice;
   return (
     <ScrollContent>
       <View className="gap-1 pt-2">
@@ -32,9 +35,9 @@ function LicenceText({ licence }: { licence: Licence }): ReactElement {
         </Text>
         <Text tone="textMuted">{`${licence.version} · ${licence.licenceName}`}</Text>
       </View>
-      {licence.notice !== null && (
+      {notice !== null && (
         <Card className="gap-3 p-4">
-          <Paragraphs text={licence.notice} />
+          <Paragraphs text={notice} />
         </Card>
       )}
       <Paragraphs text={licence.text} />

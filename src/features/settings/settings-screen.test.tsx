@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
@@ -180,6 +181,15 @@ describe('About', () => {
     renderApp('/about/licences/0', services);
 
     expect(await screen.findByText(/^Modified in January 2027/)).toBeOnTheScreen();
+  });
+
+  test('the notice of modification follows the language', async () => {
+    await openSettings();
+    await pressControl('radio', '简体中文');
+
+    act(() => router.navigate('/about/licences/0'));
+
+    expect(await screen.findByText(/^2027 年 1 月作了如下修改/)).toBeOnTheScreen();
   });
 
   test('an unknown licence is not found', async () => {

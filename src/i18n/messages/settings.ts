@@ -55,13 +55,13 @@ export const settings = defineMessages({
     title: '设置',
     sheetDefaults: '新字帖的默认样式',
     general: '通用',
-    animationSpeed: '笔顺动画速度',
+    animationSpeed: '笔顺动画',
     language: { label: '语言', system: '跟随系统', 'zh-Hans': '简体中文', en: 'English' },
     clear: {
       action: '清除全部数据',
       title: '清除全部数据？',
       message:
-        '将删除所有字帖、打卡和描写记录、最近用过的课文和汉字、已输入的文字，以及应用内暂存的导出文件和照片，删除后无法恢复。\n\n各项设置和已存到应用外的文件会保留。',
+        '将删除所有字帖、打卡和描红记录、最近用过的课文和汉字、已输入的文字，以及应用内暂存的导出文件和照片，删除后无法恢复。\n\n各项设置和已存到应用外的文件会保留。',
       confirm: '全部删除',
       done: '已清除全部数据',
       dataFailed: '没能清除，数据都还在。',
