@@ -41,6 +41,7 @@ export function SheetMenu({ sheet, onDuplicate, onDelete, onClose }: SheetMenuPr
             />
           )}
           <Button
+            variant="destructive"
             icon={Trash}
             label={t('menu.delete')}
             onPress={() => {

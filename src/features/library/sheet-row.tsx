@@ -46,13 +46,11 @@ export const SheetRow = memo(function SheetRow({
 
   const title = formatSheetTitle(sheet.title);
   const problem = preview && preview.status !== 'ok' && t(`status.${preview.status}`);
-  const detail = [
+  const details = [
     t(`sheet:sourceType.${sheet.sourceType}`),
     preview?.status === 'ok' && t('common:pageCount', { count: preview.pageCount }),
     formatDay(toCalendarDay(sheet.updatedAt), today),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter((detail) => detail !== false);
   // Many lessons share a title, such as 语文园地 and 古诗三首.
   const lesson = preview?.status === 'unreadable' ? null : preview?.lesson;
   const lessonText = lesson && `${formatVolume(lesson)} · ${formatLessonNumber(lesson)}`;
@@ -73,7 +71,9 @@ export const SheetRow = memo(function SheetRow({
           <Touchable
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelecting ? isSelected : undefined}
-            label={[title, detail, lessonText, problem, orderText].filter(Boolean).join(', ')}
+            label={[title, details.join(' · '), lessonText, problem, orderText]
+              .filter(Boolean)
+              .join(', ')}
             onPress={() => !isSwiping && handlePress()}
             onLongPress={() => !isSwiping && onToggle(sheet)}
             className="flex-1 flex-row items-center py-2.5 pl-3"
@@ -88,9 +88,14 @@ export const SheetRow = memo(function SheetRow({
                   {lessonText}
                 </Text>
               )}
-              <Text size="caption" tone="textMuted">
-                {detail}
-              </Text>
+              {/* Separate texts wrap between the details, and never inside a Chinese date. */}
+              <View className="flex-row flex-wrap gap-x-1">
+                {details.map((detail, index) => (
+                  <Text key={index} size="caption" tone="textMuted">
+                    {index < details.length - 1 ? `${detail} ·` : detail}
+                  </Text>
+                ))}
+              </View>
               {problem && (
                 <Text size="caption" tone="accent">
                   {problem}

@@ -39,7 +39,8 @@ export function CropStep({
   const services = useServices();
   const { image, region, source } = photo;
   const scanning = useMutation({ mutationFn: () => scanPhoto(services, image.imageUri, region) });
-  const hasFailed = scanning.isError || scanning.data === null;
+  const hasNoText = scanning.data === null;
+  const hasFailed = scanning.isError || hasNoText;
   useBackAction(onBack);
 
   function changeRegion(newRegion: CropRegion): void {
@@ -57,13 +58,14 @@ export function CropStep({
   const footer = (
     <BottomBar>
       <Button
-        variant="secondary"
+        variant={hasNoText ? 'primary' : 'secondary'}
         label={t(`pickAgain.${source}`)}
         isDisabled={scanning.isPending}
         onPress={onPickAgain}
-        className="min-w-24"
+        className={hasNoText ? 'flex-1' : 'min-w-24'}
       />
       <Button
+        variant={hasNoText ? 'secondary' : 'primary'}
         label={t(hasFailed ? 'common:retry' : 'crop.recognize')}
         isBusy={scanning.isPending}
         // A callback passed to `mutate` is dropped on unmount, which ignores a late result.

@@ -11,6 +11,7 @@ import { useUserQuery } from '@/queries/use-user-query';
 import { listTraceAttempts, type CharacterHistory } from '@/storage/trace-attempts';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { DialogButtonRow } from '@/ui/dialog-button-row';
 import { Text } from '@/ui/text';
 
 import { StrokeScore } from './stroke-score';
@@ -31,9 +32,9 @@ export function AttemptsDialog({ history, today, onClose }: AttemptsDialogProps)
     listTraceAttempts(database, character),
   );
 
-  function openStrokeOrder(): void {
+  function openTrace(): void {
     onClose();
-    router.navigate({ pathname: '/stroke-order', params: { character } });
+    router.navigate({ pathname: '/trace', params: { character } });
   }
 
   return (
@@ -46,10 +47,15 @@ export function AttemptsDialog({ history, today, onClose }: AttemptsDialogProps)
       }
       onClose={onClose}
       actions={
-        <>
-          <Button label={t('history.practise')} onPress={openStrokeOrder} />
-          <Button variant="secondary" label={t('common:close')} onPress={onClose} />
-        </>
+        <DialogButtonRow>
+          <Button
+            variant="secondary"
+            label={t('common:close')}
+            onPress={onClose}
+            className="grow"
+          />
+          <Button label={t('history.practise')} onPress={openTrace} className="grow" />
+        </DialogButtonRow>
       }
     >
       <View className="self-center bg-surface">

@@ -7,6 +7,7 @@ import { countNoteLength, MAX_NOTE_LENGTH } from '@/storage/check-ins';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Dialog } from '@/ui/dialog';
+import { DialogButtonRow } from '@/ui/dialog-button-row';
 import { LinkRow } from '@/ui/link-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -40,6 +41,7 @@ export function CheckInDialog({
 
   const noteLength = countNoteLength(note.trim());
   const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
+  const isConfirmingDiscard = step === 'confirmDiscard';
   const sheetTitle = sheet ? formatSheetTitle(sheet.title) : t('sheet.none');
 
   function requestClose(): void {
@@ -76,18 +78,22 @@ export function CheckInDialog({
       actions={
         <>
           {save.isError && <Notice variant="error" message={t('common:writeFailed')} />}
-          {step === 'confirmDiscard' && <Notice message={t('checkIn.unsavedNote')} />}
-          <Button
-            label={t(checkIn ? 'common:save' : 'checkIn.submit')}
-            isDisabled={isNoteTooLong}
-            isBusy={save.isPending}
-            onPress={() => save.mutate({ note: note.trim(), sheetId: sheet?.id ?? null })}
-          />
-          {step === 'confirmDiscard' ? (
-            <Button variant="secondary" label={t('checkIn.discardNote')} onPress={onClose} />
-          ) : (
-            <Button variant="secondary" label={t('common:cancel')} onPress={requestClose} />
-          )}
+          {isConfirmingDiscard && <Notice message={t('checkIn.unsavedNote')} />}
+          <DialogButtonRow>
+            <Button
+              variant="secondary"
+              label={t(isConfirmingDiscard ? 'checkIn.discardNote' : 'common:cancel')}
+              onPress={isConfirmingDiscard ? onClose : requestClose}
+              className="grow"
+            />
+            <Button
+              label={t(checkIn ? 'common:save' : 'checkIn.submit')}
+              isDisabled={isNoteTooLong}
+              isBusy={save.isPending}
+              onPress={() => save.mutate({ note: note.trim(), sheetId: sheet?.id ?? null })}
+              className="grow"
+            />
+          </DialogButtonRow>
         </>
       }
     >
@@ -102,7 +108,7 @@ export function CheckInDialog({
         }}
         error={isNoteTooLong ? t('checkIn.noteTooLong', { limit: MAX_NOTE_LENGTH }) : undefined}
         counter={`${noteLength} / ${MAX_NOTE_LENGTH}`}
-        className="h-36"
+        className="h-32"
       />
       <Card>
         <LinkRow

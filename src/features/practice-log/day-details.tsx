@@ -21,9 +21,9 @@ export function DayDetails({ checkIn }: { checkIn: CheckInWithSheetTitle }): Rea
     <View aria-live="polite" className="border-t border-border">
       <View className="gap-0.5 px-4 pt-3">
         <Text size="caption" tone="textMuted">
-          {formatLongDay(date)}
+          {t('calendar.checkedIn', { date: formatLongDay(date) })}
         </Text>
-        <Text tone={note === '' ? 'textMuted' : 'text'}>{note || t('calendar.noNote')}</Text>
+        {note !== '' && <Text>{note}</Text>}
       </View>
       {sheetId === null ? (
         <Text size="caption" tone="textMuted" className="px-4 pb-3 pt-1.5">

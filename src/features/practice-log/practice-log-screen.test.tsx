@@ -219,16 +219,16 @@ describe('trace history', () => {
     expect(screen).toHavePathname('/stroke-order');
   });
 
-  test('a character lists its attempts, and leads to its stroke order', async () => {
+  test('a character lists its attempts, and leads to tracing it again', async () => {
     await saveAttempt('永', 2, 9);
     await saveAttempt('永', 4, 11);
     await openLog();
 
     await pressControl('button', '永, 4 / 5 strokes right, 2 tries · Today');
     await screen.findByText('Jan 9 · 3 misses');
-    await pressControl('button', 'Practise again');
+    await pressControl('button', 'Trace again');
 
-    expect(screen).toHavePathname('/stroke-order');
+    expect(screen).toHavePathname('/trace');
     expect(screen).toHaveSearchParams({ character: '永' });
   });
 
@@ -238,7 +238,7 @@ describe('trace history', () => {
     await saveAttempt('生', 1, 9);
     await openLog();
 
-    await pressControl('button', 'Make a sheet of mistakes');
+    await pressControl('button', 'Make a review sheet');
     await waitFor(() => expect(screen).toHavePathname('/editor'));
 
     expect(useDraftStore.getState().draft.content).toMatchObject({

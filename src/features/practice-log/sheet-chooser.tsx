@@ -84,7 +84,7 @@ export function SheetChooser({ selectedSheet, today, onChoose }: SheetChooserPro
               ))}
             </Card>
             <Text size="caption" tone="textMuted" className="text-center">
-              {sheets.length === 0 && t('sheet.noResults')}
+              {sheets.length === 0 && t(query === '' ? 'sheet.empty' : 'sheet.noResults')}
               {sheets.length === MAX_OPTION_COUNT && t('sheet.more')}
             </Text>
           </>

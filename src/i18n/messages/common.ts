@@ -44,7 +44,7 @@ export const common = defineMessages({
     notFound: 'This page does not exist.',
     crash: {
       title: 'Something went wrong',
-      message: 'Your saved sheets are safe. Please try again.',
+      message: 'Your saved sheets are safe.',
     },
   },
   'zh-Hans': {
