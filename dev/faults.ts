@@ -5,6 +5,7 @@ const FAULTS = [
   'userRead',
   'userWrite',
   'fileWrite',
+  'fileWritePending',
   'fileDelete',
   'share',
   'print',

@@ -1,12 +1,16 @@
+import { delay } from 'es-toolkit';
+
 import type { Files, Printer } from '@/services/services';
 
-import { throwIfFault } from './faults';
+import { hasFault, throwIfFault } from './faults';
 
+const POLL_INTERVAL_MS = 200;
 const exportUris: string[] = [];
 
 /** Exports are object URLs, and sharing one downloads it. */
 export const previewFiles: Files = {
   async writeExport(fileName, mimeType, bytes) {
+    while (hasFault('fileWritePending')) await delay(POLL_INTERVAL_MS);
     throwIfFault('fileWrite');
     const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }));
     exportUris.push(uri);

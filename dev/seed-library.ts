@@ -20,6 +20,8 @@ const LIBRARY_SIZES = {
 const SHEET_INTERVAL_HOURS = 21;
 const ATTEMPT_INTERVAL_HOURS = 2;
 const ROWS_PER_STATEMENT = 1000;
+/** The stroke counts of the first sample sheet, 两条哪宽那短孩成. Later characters reuse them. */
+const STROKE_COUNTS = [7, 7, 9, 10, 6, 12, 9, 6];
 const NOTES = ['', '今天写得很认真', '横画还不够平', '', 'Two pages before dinner'];
 
 /**
@@ -69,8 +71,7 @@ function buildAttempts(count: number, now: Date): TraceAttempt[] {
   const texts = SAMPLE_SHEETS.map(({ content }) => (content.kind === 'han' ? content.text : ''));
   const characters = uniq(listHanCharacters(texts.join('')));
   return range(count).map((index) => {
-    // Stroke counts are synthetic, and constant per character.
-    const strokesTotal = 4 + ((index % characters.length) % 9);
+    const strokesTotal = getCyclicElement(STROKE_COUNTS, index % characters.length);
     const incorrectStrokeCount = Math.max(0, (index % 7) - 3);
     return {
       id: `seed-attempt-${index}`,

@@ -21,6 +21,8 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         await scene.open(page, await createTranslator(language));
         for (const viewport of VIEWPORTS) {
           await page.setViewportSize(viewport);
+          // Chromium drops a colour scheme event if a render reads the media query before it fires.
+          await page.waitForTimeout(SETTLE_DELAY_MS);
           for (const colorScheme of ['light', 'dark']) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(SETTLE_DELAY_MS);

@@ -1,4 +1,4 @@
-import { getButton } from '../support/app';
+import { DOWNLOAD_TIMEOUT_MS, getButton, setFaults } from '../support/app';
 
 async function openLibrary(page) {
   await page.goto('/library?seed=small');
@@ -29,6 +29,20 @@ export default {
     await openMenu(page, t);
     await getButton(page, t('library:menu.delete')).click();
     await getButton(page, t('library:undo')).click({ trial: true });
+  },
+  'export-progress': async (page, t) => {
+    await page.goto('/library?seed=small&faults=fileWritePending');
+    await getButton(page, t('library:selection.start')).click();
+    for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
+    await getButton(page, t('library:selection.export')).click();
+    const progress = t('sheet:export.progress', { completedPageCount: 2, pageCount: 2 });
+    await page.getByText(progress, { exact: true }).waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+  },
+  'read-failed': async (page, t) => {
+    await openLibrary(page);
+    await setFaults(page, ['userRead']);
+    await page.getByRole('searchbox').fill('风');
+    await page.getByText(t('readFailed.title')).waitFor();
   },
   selection: async (page, t) => {
     await openLibrary(page);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 /** Allows for a long export on a busy machine. */
-const DOWNLOAD_TIMEOUT_MS = 90_000;
+export const DOWNLOAD_TIMEOUT_MS = 90_000;
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
