@@ -9,7 +9,7 @@ const DICTATION_TITLE = '词语练习';
  * A lesson's title can contain a word of its dictation, and the default title of typed text is the
  * opening of that text. A word of the instruction is on the page whatever the title.
  */
-function isTitleAnAnswer({ title, content, layout }: SheetDefinition): boolean {
+export function isTitleAnAnswer({ title, content, layout }: SheetDefinition): boolean {
   if (content.kind !== 'han' || layout.exercise !== 'dictation') return false;
   const titleText = listHanCharacters(title).join('');
   if (titleText === '') return false;

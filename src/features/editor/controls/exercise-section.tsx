@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { applyExercise } from '@/sheet/controls/layout-changes';
 import { EXERCISES, type Exercise } from '@/sheet/layout';
+import { isTitleAnAnswer } from '@/sheet/page/printed-title';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -14,12 +15,13 @@ import { ReadingsButton } from '../readings/readings-button';
 const SWITCH_CONTROLS = ['showPinyin', 'showStrokeOrder', 'showPunctuation'] as const;
 
 export function ExerciseSection({
-  sheet: { content, layout },
+  sheet,
   controls,
   onChange,
   onLayoutChange,
 }: SectionProps): ReactElement {
   const { t } = useTranslation('editor');
+  const { content, layout } = sheet;
 
   function selectExercise(exercise: Exercise): void {
     // Applying the current exercise again would reset the user's tracing settings.
@@ -47,7 +49,7 @@ export function ExerciseSection({
         ))}
         {layout.exercise === 'dictation' && (
           <Text size="caption" tone="textMuted" className="shrink">
-            {t('dictationHint')}
+            {t(layout.showTitle && isTitleAnAnswer(sheet) ? 'dictationTitleHint' : 'dictationHint')}
           </Text>
         )}
       </View>

@@ -154,3 +154,31 @@ test('a failed capture shows "Could not save file."', async () => {
 
   expect(await screen.findByText('Could not save file.')).toBeOnTheScreen();
 });
+
+test.each([
+  {
+    input: 'Export PDF',
+    service: 'files',
+    method: 'shareExport',
+    expected: 'Could not save file.',
+  },
+  { input: 'Print', service: 'printer', method: 'printPdf', expected: /^Could not open the print/ },
+])('a failure of $method is reported, and $input can be retried', async (row) => {
+  const { services } = await openNewSheet();
+  const serviceMethod = services[row.service][row.method];
+  serviceMethod.mockRejectedValueOnce(new Error('No activity'));
+
+  await runExport(row.input);
+  expect(screen.getByText(row.expected)).toBeOnTheScreen();
+  await runExport(row.input);
+
+  expect(serviceMethod).toHaveBeenCalledTimes(2);
+});
+
+test('a dictation whose title holds an answer says that it prints another title', async () => {
+  await openNewSheet({ title: '两只鸟', layout: { ...DEFAULT_LAYOUT, exercise: 'dictation' } });
+
+  pressControl('Layout', 'tab');
+
+  expect(screen.getByText(/^The title holds an answer/)).toBeOnTheScreen();
+});
