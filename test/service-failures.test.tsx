@@ -84,7 +84,9 @@ test('a failed sheet of mistakes is reported, and a retry opens the editor', asy
   renderApp('/practice-log', services);
   await pressWithFailingContent('Make a sheet of mistakes', /^Could not make the sheet/);
 
-  await pressControl('button', 'Make a sheet of mistakes');
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Make a sheet of mistakes', disabled: false }),
+  );
 
   await waitFor(() => expect(screen).toHavePathname('/editor'));
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toCalendarDay, type CalendarDay } from '@/calendar/calendar-day';
-import { QueryView } from '@/components/query-view';
 import { LimitedSearchField } from '@/components/limited-search-field';
+import { QueryView } from '@/components/query-view';
 import { formatDay } from '@/i18n/format-day';
 import { formatSheetTitle } from '@/i18n/format-sheet-title';
 import { useUserQuery } from '@/queries/use-user-query';
