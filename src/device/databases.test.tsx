@@ -46,7 +46,7 @@ test('the first launch opens a copy of the asset under its hashed name', async (
   await databases.openContentConnection();
 
   expect(readDatabaseFiles()).toEqual({ 'content-new.db': 'content' });
-  expect(openDatabaseAsync).toHaveBeenCalledWith('content-new.db');
+  expect(openDatabaseAsync).toHaveBeenCalledWith('content-new.db', expect.anything());
 });
 
 test('a later launch does not load the asset', async () => {
@@ -99,5 +99,5 @@ test('an asset inside the app bundle is kept', async () => {
 test('the user connection opens user.db', async () => {
   await databases.openUserConnection();
 
-  expect(openDatabaseAsync).toHaveBeenCalledWith('user.db');
+  expect(openDatabaseAsync).toHaveBeenCalledWith('user.db', expect.anything());
 });

@@ -13,6 +13,12 @@ async function openMockConnection(rows = []) {
   return { statement, connection: await openSqliteConnection('user.db') };
 }
 
+test('a connection does not share the native handle of an earlier one', async () => {
+  await openMockConnection();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('user.db', { useNewConnection: true });
+});
+
 test('a query resolves to its rows as arrays', async () => {
   const { connection } = await openMockConnection([['永', 5]]);
 
