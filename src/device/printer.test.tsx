@@ -11,7 +11,7 @@ function rejectPrintWith(code) {
 }
 
 test('printing passes the URI of the PDF', async () => {
-  await printer.printPdf(file, 'A4');
+  await printer.printPdf(file);
 
   expect(printAsync).toHaveBeenCalledWith({ uri: 'file:///cache/a.pdf' });
 });
@@ -19,7 +19,7 @@ test('printing passes the URI of the PDF', async () => {
 test('an iOS dialog that closes without a job resolves', async () => {
   rejectPrintWith('ERR_PRINT_INCOMPLETE');
 
-  await expect(printer.printPdf(file, 'A4')).resolves.toBeUndefined();
+  await expect(printer.printPdf(file)).resolves.toBeUndefined();
 });
 
 test.each(['ERR_PRINTING_JOB_FAILED', 'ERR_INVALID_URL', 'ERR_UNEXPECTED_PRINT'])(
@@ -27,6 +27,6 @@ test.each(['ERR_PRINTING_JOB_FAILED', 'ERR_INVALID_URL', 'ERR_UNEXPECTED_PRINT']
   async (code) => {
     rejectPrintWith(code);
 
-    await expect(printer.printPdf(file, 'A4')).rejects.toThrow(code);
+    await expect(printer.printPdf(file)).rejects.toThrow(code);
   },
 );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { formatSheetTitle } from '@/i18n/format-sheet-title';
 import { useDatabases } from '@/queries/databases-context';
 import { useServices } from '@/services/services-context';
-import { DEFAULT_LAYOUT } from '@/sheet/layout';
 import type { SheetDefinition } from '@/sheet/sheet';
 
 import { createFileName } from './create-file-name';
@@ -34,7 +33,7 @@ export function useSendPdf(): SendPdf {
     const file = await files.writeExport(fileName, 'application/pdf', result.bytes);
     if (action === 'pdf') return files.shareExport(file);
     try {
-      await printer.printPdf(file, sheets[0]?.layout.paper ?? DEFAULT_LAYOUT.paper);
+      await printer.printPdf(file);
     } catch (cause) {
       throw new ExportError(t('sheet:export.printFailed'), { cause });
     }

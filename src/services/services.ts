@@ -1,7 +1,5 @@
 import type { View } from 'react-native';
 
-import type { Paper } from '@/sheet/layout';
-
 import type { SqlConnection } from './sql-connection';
 
 export interface Databases {
@@ -63,7 +61,7 @@ export interface Files {
 
 export interface Printer {
   /** Opens the system print dialog. A cancellation resolves like a submitted job. */
-  printPdf(file: ExportFile, paper: Paper): Promise<void>;
+  printPdf(file: ExportFile): Promise<void>;
 }
 
 export interface PageCapture {
