@@ -52,10 +52,13 @@ export function MarksView({
   viewBox: { xMm, yMm, widthMm, heightMm },
   width,
 }: MarksViewProps): ReactElement {
+  const height = (width * heightMm) / widthMm;
   return (
     <Svg
       width={width}
-      height={(width * heightMm) / widthMm}
+      height={height}
+      // Native `Svg` truncates its size to whole points, which would shrink a PNG or a zoomed page.
+      style={{ minWidth: width, minHeight: height }}
       viewBox={`${xMm} ${yMm} ${widthMm} ${heightMm}`}
     >
       <Rect x={xMm} y={yMm} width={widthMm} height={heightMm} fill={PAPER_COLOR} />
