@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HideKeyboardButton } from './hide-keyboard-button';
 import { Text } from './text';
 
 const VERTICAL_PADDING = 10;
@@ -21,6 +22,7 @@ export function BottomBar({ summary, detail, children }: BottomBarProps): ReactE
       style={{ paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING + insets.bottom }}
     >
       <View className="w-full max-w-content flex-row items-center gap-3 self-center px-4">
+        <HideKeyboardButton />
         {summary !== undefined && (
           <View aria-live="polite" className="flex-1">
             <Text isBold>{summary}</Text>

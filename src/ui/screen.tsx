@@ -9,11 +9,19 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Fills a tablet's width instead of the centred column. */
   isFullWidth?: boolean;
+  /** False keeps the layout still while a dialog above the screen opens the keyboard. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, the keyboard, and a centred column on a tablet. */
-export function Screen({ header, footer, isFullWidth, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isFullWidth,
+  avoidsKeyboard = true,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -22,6 +30,7 @@ export function Screen({ header, footer, isFullWidth, children }: ScreenProps): 
     >
       {/* The keyboard covers the bottom inset, which the footer already adds as padding. */}
       <KeyboardAvoidingView
+        enabled={avoidsKeyboard}
         behavior="padding"
         keyboardVerticalOffset={footer ? -insets.bottom : 0}
         style={{ flex: 1 }}

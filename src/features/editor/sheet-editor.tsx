@@ -51,6 +51,7 @@ export function SheetEditor({ initialDraft, isInitiallySaved }: SheetEditorProps
   return (
     <Screen
       isFullWidth
+      avoidsKeyboard={false}
       header={
         <ScreenHeader
           title={<TitleButton draft={draft} onChange={updateDraft} />}
