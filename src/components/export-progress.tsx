@@ -17,7 +17,7 @@ export function ExportProgress({
   return (
     <View className="absolute inset-x-4 bottom-3 gap-2 rounded-2xl bg-text p-3.5">
       <View className="flex-row justify-between">
-        <Text tone="background" isBold>
+        <Text tone="background" isBold className="shrink">
           {t('export.preparing')}
         </Text>
         <Text tone="background">{t('export.progress', { ...progress })}</Text>
