@@ -5,9 +5,9 @@ import { saveSheet } from '@/storage/sheets/save-sheet';
 import { insertTraceAttempt } from '@/storage/trace-attempts';
 
 import { buildSheet } from './build-sheet';
-import { failContentReads, pressControl } from './picker-screen';
 import { renderApp } from './render-app';
-import { setUpUserDataScreen } from './user-data-screen';
+import { pressButton } from './screens/actions';
+import { failContentReads, setUpApp } from './screens/set-up-app';
 
 const SAVED_AT = new Date(2027, 0, 10);
 
@@ -16,7 +16,7 @@ let database;
 let setReadOnly;
 
 beforeEach(async () => {
-  ({ services, database, setReadOnly } = await setUpUserDataScreen());
+  ({ services, database, setReadOnly } = await setUpApp());
 });
 
 /** Presses the button `name` while `content.db` fails, until `message` is shown. */
@@ -41,7 +41,7 @@ test('a failed permission check leaves the camera usable', async () => {
   services.imagePicker.isPermissionDenied.mockRejectedValue(new Error('No activity'));
   renderApp('/photo-scan', services);
 
-  await pressControl('button', 'Take a photo');
+  await pressButton('Take a photo');
 
   expect(await screen.findByRole('button', { name: 'Read text' })).toBeOnTheScreen();
 });
@@ -49,10 +49,10 @@ test('a failed permission check leaves the camera usable', async () => {
 test('a failed duplication is reported and keeps the sheet', async () => {
   await saveSheet(database, buildSheet({ title: 'Poem' }), SAVED_AT);
   renderApp('/library', services);
-  await pressControl('button', 'More actions: Poem');
+  await pressButton('More actions: Poem');
   await setReadOnly(true);
 
-  await pressControl('button', 'Duplicate');
+  await pressButton('Duplicate');
 
   expect(await screen.findByText(/^Could not save\./)).toBeOnTheScreen();
   expect(await listSheetSummaries(database)).toMatchObject([{ title: 'Poem' }]);
@@ -60,11 +60,11 @@ test('a failed duplication is reported and keeps the sheet', async () => {
 
 test('a failed lookup of added characters keeps the text for a retry', async () => {
   renderApp('/textbook/2024-g2-s1-u1-reading-1', services);
-  await pressControl('button', 'Add characters');
+  await pressButton('Add characters');
   fireEvent.changeText(screen.getByLabelText('Characters to add'), '永');
   await pressWithFailingContent('Add to lesson', /^Could not look up these characters/);
 
-  await pressControl('button', 'Add to lesson');
+  await pressButton('Add to lesson');
 
   expect(await screen.findByRole('checkbox', { name: '永 yǒng' })).toBeChecked();
 });
@@ -73,7 +73,7 @@ test('a failed sheet of one character is reported, and a retry opens the editor'
   renderApp('/stroke-order?character=永', services);
   await pressWithFailingContent('Make a sheet', 'Could not load this');
 
-  await pressControl('button', 'Make a sheet');
+  await pressButton('Make a sheet');
 
   await waitFor(() => expect(screen).toHavePathname('/editor'));
 });

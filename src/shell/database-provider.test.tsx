@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../test/fake-services';
 import { renderApp } from '../../test/render-app';
+import { pressButton } from '../../test/screens/actions';
 
 test('a launch deletes the exports of the previous launch', async () => {
   const services = await createFakeServices();
@@ -17,7 +18,7 @@ test('a retry after a failed content copy opens Home', async () => {
   services.databases.openContentConnection.mockRejectedValueOnce(new Error('ENOSPC'));
   renderApp('/', services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -3,12 +3,11 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { saveSheet } from '@/storage/sheets/save-sheet';
-import { openUserDatabase } from '@/storage/user-database';
 
 import { buildSheet } from '../../test/build-sheet';
-import { createFakeServices } from '../../test/fake-services';
-import { getNextButton, pressControl } from '../../test/picker-screen';
 import { renderApp } from '../../test/render-app';
+import { getButton, pressButton, pressControl } from '../../test/screens/actions';
+import { setUpApp } from '../../test/screens/set-up-app';
 
 const LESSON_URL = '/textbook/2024-g2-s1-u1-reading-1';
 const PARTIAL_FAILURE = 'Some content is missing';
@@ -19,8 +18,7 @@ let database;
 let querySpy;
 
 beforeEach(async () => {
-  services = await createFakeServices();
-  database = await openUserDatabase(await services.databases.openUserConnection());
+  ({ services, database } = await setUpApp());
   await saveSheet(database, buildSheet(), new Date(2027, 0, 10));
 });
 
@@ -71,16 +69,16 @@ describe('a failed read', () => {
     await screen.findByText(PARTIAL_FAILURE);
     querySpy.mockRestore();
 
-    await pressControl('button', 'Reload');
+    await pressButton('Reload');
 
-    await waitFor(() => expect(getNextButton()).toBeEnabled());
+    await waitFor(() => expect(getButton('Next')).toBeEnabled());
   });
 
   test('of glyphs is reported again after a reload that also fails', async () => {
     await failQueries('Content', /glyphs/);
     renderApp(LESSON_URL, services);
 
-    await pressControl('button', 'Reload');
+    await pressButton('Reload');
 
     expect(await screen.findByText(PARTIAL_FAILURE)).toBeOnTheScreen();
   });
@@ -91,7 +89,7 @@ describe('a failed read', () => {
     await screen.findByText(PARTIAL_FAILURE);
     querySpy.mockRestore();
 
-    await pressControl('button', 'Reload');
+    await pressButton('Reload');
 
     expect(await screen.findByRole('button', { name: /check/i })).toBeOnTheScreen();
   });
@@ -108,7 +106,7 @@ test('an error during rendering is reported, and a retry returns to the saved sh
   await screen.findByText('Something went wrong');
   services.clock.getNow.mockReturnValue(new Date(2027, 0, 11));
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: '小蝌蚪找妈妈' })).toBeOnTheScreen();
   consoleSpy.mockRestore();
@@ -144,7 +142,7 @@ describe('a double tap', () => {
 
     await pressTwice('Next');
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
     expect(screen).toHavePathname(LESSON_URL);
   });
 
@@ -154,7 +152,7 @@ describe('a double tap', () => {
     await pressTwice('小蝌蚪找妈妈');
 
     await screen.findByRole('button', { name: 'Save' });
-    await pressControl('button', 'Back');
+    await pressButton('Back');
     expect(screen).toHavePathname('/');
   });
 });
@@ -166,7 +164,7 @@ test('saving a lesson on two visits to the editor stores one sheet', async () =>
     fireEvent.press(await screen.findByRole('button', { name: 'Next', disabled: false }));
     await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
     await screen.findByText('Saved to Library');
-    await pressControl('button', 'Back');
+    await pressButton('Back');
   }
 
   expect(await listSheetSummaries(database, { query: '孩成' })).toHaveLength(1);

@@ -1,10 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { useAlphanumericStore } from '@/stores/alphanumeric-store';
-
-import { createFakeServices } from '../../../test/fake-services';
-import { getNextButton, pressControl, submitPicker } from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
+import { getButton, pressControl } from '../../../test/screens/actions';
+import { submitPicker } from '../../../test/screens/picker';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 function getField() {
   return screen.getByLabelText(/to practise$/);
@@ -16,8 +15,8 @@ async function enterText(mode, text) {
 }
 
 beforeEach(async () => {
-  useAlphanumericStore.setState(useAlphanumericStore.getInitialState());
-  renderApp('/alphanumeric', await createFakeServices());
+  const { services } = await setUpApp();
+  renderApp('/alphanumeric', services);
 });
 
 test.each([
@@ -48,7 +47,7 @@ test.each([
 ])('the error for $input names the token and the cause', async ({ mode, input, expected }) => {
   await enterText(mode, input);
 
-  expect(getNextButton()).toBeDisabled();
+  expect(getButton('Next')).toBeDisabled();
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
 });
 

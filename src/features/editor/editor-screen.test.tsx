@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
 
 import { DEFAULT_LAYOUT } from '@/sheet/layout';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { buildHanContent, buildSheet } from '../../../test/build-sheet';
-import { failContentReads } from '../../../test/picker-screen';
+import { advanceTime, getButton, pressButton, pressControl } from '../../../test/screens/actions';
 import {
-  fireLayout,
   navigateToEditor,
   openNewSheet,
   openStoredSheet,
-  pressControl,
   renderHome,
-} from '../../../test/render-editor';
+} from '../../../test/screens/editor';
+import { failContentReads } from '../../../test/screens/set-up-app';
 
 function buildRepeatedContent(characterCount) {
   const readings = Array(characterCount).fill('yǒng');
@@ -22,21 +20,19 @@ function buildRepeatedContent(characterCount) {
 }
 
 async function saveDraft() {
-  pressControl('Save');
+  await pressButton('Save');
   await screen.findByText('Saved to Library');
 }
 
-function typeTitle(text) {
-  pressControl(/^Edit title/);
+async function typeTitle(text) {
+  await pressButton(/^Edit title/);
   fireEvent.changeText(screen.getByDisplayValue('小蝌蚪找妈妈'), text);
 }
 
-function saveFromLeaveDialog() {
-  pressControl('Back');
+async function saveFromLeaveDialog() {
+  await pressButton('Back');
   fireEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1));
 }
-
-beforeEach(() => useDraftStore.setState({ draft: null }));
 
 describe('opening', () => {
   test.each([
@@ -53,11 +49,12 @@ describe('opening', () => {
   });
 
   test('a saved sheet opens instead of the draft of another sheet', async () => {
+    await renderHome([buildSheet()]);
     useDraftStore.setState({ draft: buildSheet({ id: 'other', title: '旧草稿' }) });
 
-    await openStoredSheet();
+    await navigateToEditor('/editor?sheetId=sheet-1');
 
-    expect(screen.getByRole('button', { name: 'Edit title: 小蝌蚪找妈妈' })).toBeOnTheScreen();
+    expect(getButton('Edit title: 小蝌蚪找妈妈')).toBeOnTheScreen();
   });
 });
 
@@ -65,17 +62,18 @@ describe('saving and leaving', () => {
   test('a double tap on Save stores one sheet', async () => {
     const { listSavedTitles } = await openNewSheet();
 
-    pressControl('Save');
-    await saveDraft();
+    fireEvent.press(getButton('Save'));
+    fireEvent.press(getButton('Save'));
+    await screen.findByText('Saved to Library');
 
     expect(await listSavedTitles()).toEqual(['小蝌蚪找妈妈']);
   });
 
   test('a failed save stays in the editor, and a retry stores the edit', async () => {
     const { setReadOnly, getSavedSheet } = await openNewSheet();
-    pressControl('Rice', 'radio');
+    await pressControl('radio', 'Rice');
     await setReadOnly(true);
-    saveFromLeaveDialog();
+    await saveFromLeaveDialog();
     await screen.findByText(/^Could not save\./);
     await setReadOnly(false);
 
@@ -90,27 +88,27 @@ describe('saving and leaving', () => {
   ])('an untouched $name leaves without a question', async ({ openSheet }) => {
     await openSheet();
 
-    pressControl('Back');
+    await pressButton('Back');
 
     expect(screen).toHavePathname('/');
   });
 
   test('"Keep editing" keeps the edit', async () => {
     await openStoredSheet();
-    pressControl('Rice', 'radio');
+    await pressControl('radio', 'Rice');
 
-    pressControl('Back');
-    pressControl('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByRole('radio', { name: 'Rice' })).toBeChecked();
   });
 
   test('a discarded edit is absent when the sheet opens again', async () => {
     await openStoredSheet();
-    pressControl('Rice', 'radio');
+    await pressControl('radio', 'Rice');
 
-    pressControl('Back');
-    pressControl('Discard changes');
+    await pressButton('Back');
+    await pressButton('Discard changes');
     await navigateToEditor('/editor?sheetId=sheet-1');
 
     expect(screen.getByRole('radio', { name: 'Field' })).toBeChecked();
@@ -118,9 +116,9 @@ describe('saving and leaving', () => {
 
   test('an edit saved on leaving is present when the sheet opens again', async () => {
     await openStoredSheet();
-    pressControl('Rice', 'radio');
+    await pressControl('radio', 'Rice');
 
-    saveFromLeaveDialog();
+    await saveFromLeaveDialog();
     await waitFor(() => expect(screen).toHavePathname('/'));
     await navigateToEditor('/editor?sheetId=sheet-1');
 
@@ -136,8 +134,8 @@ describe('title', () => {
   ])('a title of $input.length characters is saved', async ({ input, expected }) => {
     const { listSavedTitles } = await openNewSheet();
 
-    typeTitle(input);
-    pressControl('Done');
+    await typeTitle(input);
+    await pressButton('Done');
     await saveDraft();
 
     expect(await listSavedTitles()).toEqual([expected]);
@@ -146,10 +144,10 @@ describe('title', () => {
   test.each([201, 350_000])('a title of %i characters is refused', async (length) => {
     await openNewSheet();
 
-    typeTitle('字'.repeat(length));
+    await typeTitle('字'.repeat(length));
 
     expect(screen.getByText('A title can have at most 200 characters.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+    expect(getButton('Done')).toBeDisabled();
   });
 });
 
@@ -168,7 +166,7 @@ describe('preview and controls', () => {
   test('the previous page stays on screen until an edit is drawn', async () => {
     await openNewSheet();
 
-    pressControl('Rice', 'radio');
+    fireEvent.press(screen.getByRole('radio', { name: 'Rice' }));
 
     expect(screen.getAllByTestId('guide:field')).not.toHaveLength(0);
     expect(await screen.findAllByTestId('guide:rice')).not.toHaveLength(0);
@@ -177,12 +175,12 @@ describe('preview and controls', () => {
   test('a page that fails to load is drawn after "Try again"', async () => {
     const { services } = await openNewSheet();
     const failure = await failContentReads(services);
-    pressControl('Typeface', 'tab');
-    pressControl('Sans', 'radio');
+    await pressControl('tab', 'Typeface');
+    await pressControl('radio', 'Sans');
     await screen.findByText('Could not load this');
     failure.mockRestore();
 
-    pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByTestId('model:两:hei')).toBeOnTheScreen();
   });
@@ -190,14 +188,14 @@ describe('preview and controls', () => {
   test('past 60 pages export is disabled until a control makes the sheet fit', async () => {
     await openNewSheet({ content: buildRepeatedContent(600) });
 
-    pressControl('L 20 mm', 'radio');
+    await pressControl('radio', 'L 20 mm');
     expect(screen.getByText('Too much text — split into several sheets.')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /^(Export|Print)/, disabled: true })).toHaveLength(
       3,
     );
-    pressControl('M 15 mm', 'radio');
+    await pressControl('radio', 'M 15 mm');
 
-    expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled();
+    expect(getButton('Print')).toBeEnabled();
   });
 
   test('a notice lists the characters that the typeface lacks', async () => {
@@ -221,7 +219,7 @@ describe('preview and controls', () => {
     const content = { kind: 'numbers', lines: ['1 × 1 ='], preset: 'timesTables' };
     const { getSavedSheet } = await openNewSheet({ content });
 
-    pressControl('New problems');
+    await pressButton('New problems');
     await saveDraft();
 
     const { lines } = (await getSavedSheet()).content;
@@ -231,17 +229,15 @@ describe('preview and controls', () => {
   test('a chosen reading changes one occurrence and is saved', async () => {
     const content = buildHanContent({ text: '长长', readings: ['cháng', 'cháng'] });
     const { getSavedSheet } = await openNewSheet({ content });
-    pressControl('Layout', 'tab');
-    fireEvent.press(await screen.findByRole('button', { name: 'Check readings' }));
-    fireLayout(screen.UNSAFE_getAllByType(ScrollView).at(-1));
-    const rows = await screen.findAllByLabelText(/「长」/);
-    for (const row of rows) fireLayout(row, 390, 57);
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await pressControl('tab', 'Layout');
+    await pressButton('Check readings');
+    await screen.findByLabelText('长「长」');
+    await advanceTime(100);
 
     fireEvent.press(
       within(screen.getByLabelText('长「长」')).getByRole('radio', { name: 'zhǎng' }),
     );
-    pressControl('Done');
+    await pressButton('Done');
     await saveDraft();
 
     expect((await getSavedSheet()).content.readings).toEqual(['cháng', 'zhǎng']);

@@ -1,16 +1,11 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { useFreeTextStore } from '@/stores/free-text-store';
-import { useToastStore } from '@/ui/toast-store';
 
-import { createFakeServices } from '../../../test/fake-services';
-import {
-  failContentReads,
-  getNextButton,
-  pressControl,
-  submitPicker,
-} from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
+import { getButton, pressButton, pressControl } from '../../../test/screens/actions';
+import { submitPicker } from '../../../test/screens/picker';
+import { failContentReads, setUpApp } from '../../../test/screens/set-up-app';
 
 const CHARACTER_IN_NO_TYPEFACE = '\u{20000}';
 
@@ -26,9 +21,7 @@ async function enterText(text) {
 }
 
 beforeEach(async () => {
-  useFreeTextStore.setState(useFreeTextStore.getInitialState());
-  useToastStore.setState(useToastStore.getInitialState());
-  services = await createFakeServices();
+  ({ services } = await setUpApp());
 });
 
 test.each([
@@ -41,7 +34,7 @@ test.each([
   await enterText(input);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
-  expect(getNextButton()).toBeDisabled();
+  expect(getButton('Next')).toBeDisabled();
 });
 
 test('text starts as a drill with readings from its context', async () => {
@@ -85,7 +78,7 @@ test('Next stays on the screen until a character in no typeface has been named',
   await screen.findByText('1 page');
   fireEvent.changeText(getField(), `春${CHARACTER_IN_NO_TYPEFACE}`);
 
-  fireEvent.press(getNextButton());
+  fireEvent.press(getButton('Next'));
 
   await screen.findByText(`Left off the sheet: ${CHARACTER_IN_NO_TYPEFACE}`);
   expect(screen).toHavePathname('/free-text');
@@ -106,7 +99,7 @@ test.each([2001, 20_000])('%i characters are refused and kept', async (length) =
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Over 2,000 characters. Split the text into several sheets.',
   );
-  expect(getNextButton()).toBeDisabled();
+  expect(getButton('Next')).toBeDisabled();
   expect(getField().props.value).toHaveLength(length);
 });
 
@@ -115,8 +108,8 @@ test('text past 60 pages is refused with the offer of a passage', async () => {
 
   await screen.findByText('Too much text — split into several sheets.');
 
-  expect(getNextButton()).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Use passage' })).toBeOnTheScreen();
+  expect(getButton('Next')).toBeDisabled();
+  expect(getButton('Use passage')).toBeOnTheScreen();
 });
 
 test('a passage is not offered where it would also pass 60 pages', async () => {
@@ -142,10 +135,10 @@ test.each([
 ])('"$action" changes the text and can be undone', async ({ action, expected }) => {
   await enterText('好好学习，天天向上');
 
-  await pressControl('button', action);
+  await pressButton(action);
   expect(getField()).toHaveDisplayValue(expected);
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
   expect(getField()).toHaveDisplayValue('好好学习，天天向上');
 });
 
@@ -159,9 +152,9 @@ test('a dictation does not offer "Remove duplicates"', async () => {
 
 test('text is kept after leaving the screen', async () => {
   await enterText('春天');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
-  await pressControl('button', 'Free text');
+  await pressButton('Free text');
 
   expect(getField()).toHaveDisplayValue('春天');
 });
@@ -180,7 +173,7 @@ test('a failed lookup is reported, and a retry opens the editor', async () => {
   await screen.findByText('1 page');
   const failure = await failContentReads(services);
   fireEvent.changeText(getField(), '春天');
-  fireEvent.press(getNextButton());
+  fireEvent.press(getButton('Next'));
   await screen.findByText(/Could not prepare the sheet/);
   failure.mockRestore();
 

@@ -1,24 +1,20 @@
 import { range } from 'es-toolkit';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { upsertCheckIn } from '@/storage/check-ins';
 import { updateSettings } from '@/storage/settings';
 import { saveSheets } from '@/storage/sheets/save-sheet';
-import { openUserDatabase } from '@/storage/user-database';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { buildSheet } from '../../../test/build-sheet';
-import { createFakeServices } from '../../../test/fake-services';
 import { renderApp } from '../../../test/render-app';
+import { findButton, pressButton } from '../../../test/screens/actions';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 async function renderHome(arrange = async (_database) => undefined) {
-  const services = await createFakeServices();
-  await arrange(await openUserDatabase(await services.databases.openUserConnection()));
+  const { services, database } = await setUpApp();
+  await arrange(database);
   renderApp('/', services);
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 function saveFreeTextSheets(database, count) {
@@ -31,7 +27,7 @@ function saveFreeTextSheets(database, count) {
 test('a fresh install invites the user to choose a textbook', async () => {
   await renderHome();
 
-  fireEvent.press(await findButton('Choose a textbook'));
+  await pressButton('Choose a textbook');
 
   expect(screen).toHavePathname('/textbook');
 });
@@ -41,7 +37,7 @@ test('the card opens the first lesson of a chosen volume with the default layout
     updateSettings(database, { textbookVolume: { grade: 2, semester: 1 }, gridType: 'rice' }),
   );
 
-  fireEvent.press(await findButton('Make this lesson’s sheet'));
+  await pressButton('Make this lesson’s sheet');
 
   expect(useDraftStore.getState().draft).toMatchObject({
     title: '小蝌蚪找妈妈',
@@ -56,7 +52,7 @@ test('the lesson after the last one made opens its lesson page', async () => {
     updateSettings(database, { lastLessonId: '2024-g2-s1-u1-reading-1' }),
   );
 
-  fireEvent.press(await findButton('Lesson 2, 我是什么, 升连起海洋许作法'));
+  await pressButton('Lesson 2, 我是什么, 升连起海洋许作法');
 
   expect(screen).toHavePathname('/textbook/2024-g2-s1-u1-reading-2');
 });
@@ -66,7 +62,7 @@ test('a finished volume leads to the first lesson of the next one', async () => 
     updateSettings(database, { lastLessonId: '2024-g1-s2-u8-garden' }),
   );
 
-  fireEvent.press(await findButton('Start Grade 2, Semester 1'));
+  await pressButton('Start Grade 2, Semester 1');
 
   expect(await findButton(/^Lesson 1, 小蝌蚪找妈妈/)).toBeOnTheScreen();
 });
@@ -76,7 +72,7 @@ test('the end of the last volume leads to the lesson list', async () => {
     updateSettings(database, { lastLessonId: '2019-g6-s2-u5-reading-16' }),
   );
 
-  fireEvent.press(await findButton('Choose a lesson'));
+  await pressButton('Choose a lesson');
 
   expect(screen).toHavePathname('/textbook');
 });
@@ -90,7 +86,7 @@ test.each([
     Promise.all(input.map((date) => upsertCheckIn(database, { date, note: '', sheetId: null }))),
   );
 
-  fireEvent.press(await findButton(expected));
+  await pressButton(expected);
 
   expect(screen).toHavePathname('/practice-log');
 });
@@ -105,7 +101,7 @@ test.each([
 ])('the $input tile opens $expected', async ({ input, expected }) => {
   await renderHome();
 
-  fireEvent.press(await findButton(input));
+  await pressButton(input);
 
   await findButton('Back');
   expect(screen).toHavePathname(expected);
@@ -128,7 +124,7 @@ test('recent sheets are limited to five', async () => {
 test('a recent sheet opens in the editor', async () => {
   await renderHome((database) => saveFreeTextSheets(database, 2));
 
-  fireEvent.press(await findButton('Sheet 1'));
+  await pressButton('Sheet 1');
 
   expect(screen).toHavePathnameWithParams('/editor?sheetId=sheet-1');
 });

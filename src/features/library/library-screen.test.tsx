@@ -1,24 +1,23 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getCheckIn, upsertCheckIn } from '@/storage/check-ins';
-import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { saveSheet, saveSheets } from '@/storage/sheets/save-sheet';
 
 import { buildSheet } from '../../../test/build-sheet';
+import { advanceTime, pressButton, pressControl } from '../../../test/screens/actions';
 import {
-  damagePoem,
+  corruptPoemContent,
   openLibrary,
   SAVED_AT,
   searchLibrary,
   SHEETS,
-} from '../../../test/library-screen';
-import { pressControl } from '../../../test/picker-screen';
-import { advanceTime, setUpUserDataScreen } from '../../../test/user-data-screen';
+} from '../../../test/screens/library';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
-let services, connection, database, setReadOnly;
+let services, connection, database, listSavedTitles, setReadOnly;
 
 beforeEach(async () => {
-  ({ services, connection, database, setReadOnly } = await setUpUserDataScreen());
+  ({ services, connection, database, listSavedTitles, setReadOnly } = await setUpApp());
   await saveSheets(database, SHEETS, SAVED_AT);
 });
 
@@ -33,13 +32,9 @@ function getLabel(element) {
   return element.props.accessibilityLabel ?? element.props['aria-label'];
 }
 
-async function listSavedTitles() {
-  return (await listSheetSummaries(database)).map(({ title }) => title);
-}
-
 async function deleteFromMenu(title) {
-  await pressControl('button', `More actions: ${title}`);
-  await pressControl('button', 'Delete');
+  await pressButton(`More actions: ${title}`);
+  await pressButton('Delete');
 }
 
 describe('list', () => {
@@ -58,7 +53,7 @@ describe('list', () => {
   test('a tap opens the sheet in the editor', async () => {
     await openLibrary(services);
 
-    await pressControl('button', /^Poem, /);
+    await pressButton(/^Poem, /);
 
     expect(screen).toHavePathnameWithParams('/editor?sheetId=poem');
   });
@@ -75,19 +70,19 @@ describe('list', () => {
   test('"Duplicate" saves a copy at the top', async () => {
     await openLibrary(services);
 
-    await pressControl('button', 'More actions: Poem');
-    await pressControl('button', 'Duplicate');
+    await pressButton('More actions: Poem');
+    await pressButton('Duplicate');
     await screen.findByText('Poem (copy)');
 
     expect(await listSavedTitles()).toEqual(['Poem (copy)', 'Lesson', 'Poem']);
   });
 
   test('an unreadable sheet is marked, and a tap offers to delete it', async () => {
-    await damagePoem(connection);
+    await corruptPoemContent(connection);
     await openLibrary(services);
 
-    await pressControl('button', /^Poem, .*Cannot be opened/);
-    await pressControl('button', 'Delete');
+    await pressButton(/^Poem, .*Cannot be opened/);
+    await pressButton('Delete');
 
     await expectListedTitles(['Lesson']);
   });
@@ -128,7 +123,7 @@ describe('search', () => {
     await openLibrary(services);
     searchLibrary('zzz');
 
-    await pressControl('button', 'Show all sheets');
+    await pressButton('Show all sheets');
 
     await expectListedTitles(['Lesson', 'Poem']);
   });
@@ -151,7 +146,7 @@ describe('deletion', () => {
     await deleteFromMenu('Poem');
     await expectListedTitles(['Lesson']);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
     await expectListedTitles(['Lesson', 'Poem']);
 
     expect(await getCheckIn(database, '2027-01-10')).toMatchObject({ sheetId: 'poem' });
@@ -183,12 +178,12 @@ describe('deletion', () => {
     await deleteFromMenu('Poem');
     await expectListedTitles(['Lesson']);
     await setReadOnly(true);
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
     await screen.findByText('Could not restore “Poem”');
     await advanceTime(10_000);
     await setReadOnly(false);
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
 
     await expectListedTitles(['Lesson', 'Poem']);
   });

@@ -4,33 +4,33 @@ import { BackHandler, Platform } from 'react-native';
 import { saveSheet, saveSheets } from '@/storage/sheets/save-sheet';
 
 import { buildHanContent, buildSheet } from '../../../test/build-sheet';
+import { readPdf } from '../../../test/read-pdf';
+import { getButton, pressButton, pressControl } from '../../../test/screens/actions';
 import {
-  damagePoem,
+  corruptPoemContent,
   openLibrary,
   SAVED_AT,
   searchLibrary,
   SHEETS,
-} from '../../../test/library-screen';
-import { pressControl } from '../../../test/picker-screen';
-import { readPdf } from '../../../test/read-pdf';
-import { setUpUserDataScreen } from '../../../test/user-data-screen';
+} from '../../../test/screens/library';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 let services, connection, database;
 
 beforeEach(async () => {
-  ({ services, connection, database } = await setUpUserDataScreen());
+  ({ services, connection, database } = await setUpApp());
   await saveSheets(database, SHEETS, SAVED_AT);
 });
 
 async function selectSheets(...titles) {
-  await pressControl('button', 'Select');
+  await pressButton('Select');
   for (const title of titles) await pressControl('checkbox', new RegExp(`^${title}, `));
 }
 
 test('a long press selects the sheet and hides the tab bar', async () => {
   await openLibrary(services);
 
-  fireEvent(screen.getByRole('button', { name: /^Poem, / }), 'longPress');
+  fireEvent(getButton(/^Poem, /), 'longPress');
 
   expect(await screen.findByRole('checkbox', { name: /^Poem, / })).toBeChecked();
   expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen();
@@ -64,7 +64,7 @@ test('each page of a batch keeps its paper size', async () => {
   await openLibrary(services);
   await selectSheets('Poem', 'Lesson');
 
-  await pressControl('button', 'Export as one PDF');
+  await pressButton('Export as one PDF');
   await waitFor(() => expect(services.files.shareExport).toHaveBeenCalled());
 
   const [, , bytes] = services.files.writeExport.mock.lastCall;
@@ -77,9 +77,9 @@ test('two quick taps on "Print" start one job', async () => {
   await openLibrary(services);
   await selectSheets('Poem', 'Lesson');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Print' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Print' }));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled());
+  fireEvent.press(getButton('Print'));
+  fireEvent.press(getButton('Print'));
+  await waitFor(() => expect(getButton('Print')).toBeEnabled());
 
   expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
 });
@@ -89,18 +89,18 @@ test('a failed export says so and keeps the selection', async () => {
   await openLibrary(services);
   await selectSheets('Poem', 'Lesson');
 
-  await pressControl('button', 'Export as one PDF');
+  await pressButton('Export as one PDF');
 
   expect(await screen.findByText('Could not save file.')).toBeOnTheScreen();
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
 
 test('a batch names its unreadable sheet', async () => {
-  await damagePoem(connection);
+  await corruptPoemContent(connection);
   await openLibrary(services);
   await selectSheets('Lesson', 'Poem');
 
-  await pressControl('button', 'Export as one PDF');
+  await pressButton('Export as one PDF');
 
   expect(await screen.findByText(/^“Poem” cannot be opened/)).toBeOnTheScreen();
   expect(services.files.writeExport).not.toHaveBeenCalled();
@@ -112,7 +112,7 @@ test('a batch names its sheet that is past the page limit', async () => {
   await openLibrary(services);
   await selectSheets('Lesson', 'Long');
 
-  await pressControl('button', 'Export as one PDF');
+  await pressButton('Export as one PDF');
 
   expect(await screen.findByText(/^“Long” has too much text/)).toBeOnTheScreen();
   expect(services.files.writeExport).not.toHaveBeenCalled();

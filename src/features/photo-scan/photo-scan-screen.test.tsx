@@ -5,29 +5,29 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { useFreeTextStore } from '@/stores/free-text-store';
 
-import { createFakeServices } from '../../../test/fake-services';
 import { renderApp } from '../../../test/render-app';
+import {
+  advanceTime,
+  findButton,
+  fireLayout,
+  getButton,
+  pressButton,
+} from '../../../test/screens/actions';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 const NO_TEXT_MESSAGE = 'No text found — try a clearer, flatter photo.';
 
 let services;
 
 beforeEach(async () => {
-  useFreeTextStore.setState(useFreeTextStore.getInitialState());
-  services = await createFakeServices();
+  ({ services } = await setUpApp());
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openCropStep() {
   renderApp('/photo-scan', services);
   await pressButton('Take a photo');
   // The square photo is displayed at 200 × 200 points.
-  const layout = { width: 244, height: 244 };
-  fireEvent(await screen.findByTestId('crop-area'), 'layout', { nativeEvent: { layout } });
+  fireLayout(await screen.findByTestId('crop-area'), 244, 244);
 }
 
 async function openReviewStep() {
@@ -51,7 +51,7 @@ describe('picking', () => {
 
     await pressButton('Choose from photos');
 
-    expect(await screen.findByRole('button', { name: 'Read text' })).toBeOnTheScreen();
+    expect(await findButton('Read text')).toBeOnTheScreen();
   });
 
   test('a refused prompt leads to system settings', async () => {
@@ -112,7 +112,7 @@ describe('picking', () => {
     services.imagePicker.pickImage.mockResolvedValue({ status: 'cancelled' });
 
     await pressButton('Retake');
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
     expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -175,9 +175,9 @@ describe('recognition', () => {
     await screen.findByTestId('crop-area');
 
     resolveText('迟');
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
-    expect(screen.getByRole('button', { name: 'Read text' })).toBeOnTheScreen();
+    expect(getButton('Read text')).toBeOnTheScreen();
   });
 });
 
@@ -201,7 +201,7 @@ describe('review', () => {
   test('blank text disables Next', async () => {
     fireEvent.changeText(await openReviewStep(), ' ');
 
-    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+    expect(getButton('Next')).toBeDisabled();
   });
 
   test.each([

@@ -8,14 +8,20 @@ import { insertTraceAttempt } from '@/storage/trace-attempts';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { buildSheet } from '../../../test/build-sheet';
-import { pressControl } from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
-import { advanceTime, setUpUserDataScreen } from '../../../test/user-data-screen';
+import {
+  advanceTime,
+  findButton,
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../test/screens/actions';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 let services, database, setReadOnly;
 
 beforeEach(async () => {
-  ({ services, database, setReadOnly } = await setUpUserDataScreen());
+  ({ services, database, setReadOnly } = await setUpApp());
   await saveSheet(database, buildSheet({ id: 'old', title: 'Old' }), new Date(2027, 0, 10, 9));
 });
 
@@ -45,7 +51,7 @@ async function openLog() {
 
 async function openDialog(buttonName = 'Check in today') {
   await openLog();
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 }
 
 function typeNote(note) {
@@ -53,7 +59,7 @@ function typeNote(note) {
 }
 
 async function submitDialog(buttonName = 'Check in') {
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
   await waitFor(() => expect(screen.queryByLabelText('Note (optional)')).not.toBeOnTheScreen());
   return listCheckIns(database, '2027-01');
 }
@@ -97,7 +103,7 @@ describe('check-in', () => {
     await openDialog();
     typeNote('Neat');
 
-    await pressControl('button', 'Linked sheet: New');
+    await pressButton('Linked sheet: New');
     await pressControl('radio', option);
 
     expect(await submitDialog()).toMatchObject([{ note: 'Neat', sheetId: expected }]);
@@ -128,7 +134,7 @@ describe('check-in', () => {
 
     expect(screen.getByText(`${length} / 200`)).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent('Keep the note to 200 characters.');
-    expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+    expect(getButton('Check in')).toBeDisabled();
   });
 
   test('a failed write says so, and a retry saves the note', async () => {
@@ -136,7 +142,7 @@ describe('check-in', () => {
     typeNote('Neat');
     await setReadOnly(true);
 
-    await pressControl('button', 'Check in');
+    await pressButton('Check in');
     await screen.findByText(/^Could not save\./);
     await setReadOnly(false);
 
@@ -162,7 +168,7 @@ describe('midnight', () => {
 
     await setClock(new Date(2027, 1, 1, 0, 0));
 
-    expect(await screen.findByRole('button', { name: 'Check in today' })).toBeOnTheScreen();
+    expect(await findButton('Check in today')).toBeOnTheScreen();
     expect(screen.getByText('February 2027')).toBeOnTheScreen();
     expect(screen.getByLabelText('1-day streak')).toBeOnTheScreen();
   });
@@ -201,10 +207,10 @@ describe('calendar', () => {
     await saveCheckIn('2026-12-24', 'Neat', 'old');
     await openLog();
 
-    await pressControl('button', 'Previous month');
-    await pressControl('button', 'Thursday, December 24, checked in');
+    await pressButton('Previous month');
+    await pressButton('Thursday, December 24, checked in');
     await screen.findByText('Neat');
-    await pressControl('button', 'Open Old');
+    await pressButton('Open Old');
 
     expect(screen).toHavePathnameWithParams('/editor?sheetId=old');
   });
@@ -214,7 +220,7 @@ describe('trace history', () => {
   test('the empty state leads to stroke order', async () => {
     await openLog();
 
-    await pressControl('button', 'Trace a character');
+    await pressButton('Trace a character');
 
     expect(screen).toHavePathname('/stroke-order');
   });
@@ -224,9 +230,9 @@ describe('trace history', () => {
     await saveAttempt('永', 4, 11);
     await openLog();
 
-    await pressControl('button', '永, 4 / 5 strokes right, 2 tries · Today');
+    await pressButton('永, 4 / 5 strokes right, 2 tries · Today');
     await screen.findByText('Jan 9 · 3 misses');
-    await pressControl('button', 'Trace again');
+    await pressButton('Trace again');
 
     expect(screen).toHavePathname('/trace');
     expect(screen).toHaveSearchParams({ character: '永' });
@@ -238,7 +244,7 @@ describe('trace history', () => {
     await saveAttempt('生', 1, 9);
     await openLog();
 
-    await pressControl('button', 'Make a review sheet');
+    await pressButton('Make a review sheet');
     await waitFor(() => expect(screen).toHavePathname('/editor'));
 
     expect(useDraftStore.getState().draft.content).toMatchObject({

@@ -1,49 +1,36 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { saveSheet } from '@/storage/sheets/save-sheet';
-import { openUserDatabase } from '@/storage/user-database';
 import { useAddedCharactersStore } from '@/stores/added-characters-store';
 import { useAlphanumericStore } from '@/stores/alphanumeric-store';
 import { useDraftStore } from '@/stores/draft-store';
 import { useFreeTextStore } from '@/stores/free-text-store';
 import { useSettingsStore } from '@/stores/settings-store';
-import { showToast, useToastStore } from '@/ui/toast-store';
+import { showToast } from '@/ui/toast-store';
 
 import { buildSheet } from '../../../test/build-sheet';
-import { createFakeServices } from '../../../test/fake-services';
 import { renderApp } from '../../../test/render-app';
+import { findButton, pressButton, pressControl } from '../../../test/screens/actions';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
-let services;
-let connection;
-let database;
+let services, database, setReadOnly;
 
 beforeEach(async () => {
-  useToastStore.setState(useToastStore.getInitialState());
-  services = await createFakeServices();
-  connection = await services.databases.openUserConnection();
-  database = await openUserDatabase(connection);
+  ({ services, database, setReadOnly } = await setUpApp());
   await saveSheet(database, buildSheet(), new Date(2027, 0, 10));
 });
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openSettings() {
   renderApp('/settings', services);
-  await screen.findByRole('button', { name: 'Clear all data' });
+  await findButton('Clear all data');
 }
 
 async function confirmClearing() {
-  await pressControl('button', 'Clear all data');
-  await pressControl('button', 'Delete everything');
-}
-
-function setReadOnly(isReadOnly) {
-  return connection.executeQuery(`PRAGMA query_only = ${isReadOnly}`, []);
+  await pressButton('Clear all data');
+  await pressButton('Delete everything');
 }
 
 describe('preferences', () => {
@@ -84,9 +71,9 @@ describe('preferences', () => {
 describe('Clear all data', () => {
   test('cancelling deletes nothing', async () => {
     await openSettings();
-    await pressControl('button', 'Clear all data');
+    await pressButton('Clear all data');
 
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
 
     expect(await listSheetSummaries(database)).toHaveLength(1);
   });
@@ -149,7 +136,7 @@ describe('Clear all data', () => {
     await screen.findByRole('alert');
     await setReadOnly(false);
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
     await screen.findByText('All data cleared');
 
     expect(await listSheetSummaries(database)).toEqual([]);
@@ -161,7 +148,7 @@ describe('Clear all data', () => {
     await confirmClearing();
     await screen.findByText(/^Your sheets and records are deleted, but/);
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('All data cleared')).toBeOnTheScreen();
   });
@@ -171,7 +158,7 @@ describe('About', () => {
   test('each of the 12 volumes has its edition', async () => {
     await openSettings();
 
-    await pressControl('button', 'About');
+    await pressButton('About');
 
     await waitFor(() => expect(screen.getAllByText('2024 ed.')).toHaveLength(9));
     expect(screen.getAllByText('2019 ed.')).toHaveLength(3);

@@ -1,50 +1,42 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
 
 import { listLessons } from '@/content/lessons';
 import { updateSettings } from '@/storage/settings';
-import { openUserDatabase } from '@/storage/user-database';
 import { useDraftStore } from '@/stores/draft-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
 import { openContentDatabase } from '../../../scripts/content/open-content-database';
-import { createFakeServices } from '../../../test/fake-services';
-import { failContentReads, pressControl } from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
-import { layOutBoard } from '../../../test/stroke-board';
+import { advanceTime, findButton, fireLayout, pressButton } from '../../../test/screens/actions';
+import { failContentReads, setUpApp } from '../../../test/screens/set-up-app';
+import { fireBoardLayout } from '../../../test/screens/stroke-board';
 
 // The mock ends every animation at once; the library itself follows the fake timers.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
 const UNAVAILABLE_MESSAGE = 'Stroke order not available for this character.';
-const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
 
 let services;
-let userDatabase;
+let database;
 
 beforeEach(async () => {
-  services = await createFakeServices();
-  userDatabase = await openUserDatabase(await services.databases.openUserConnection());
+  ({ services, database } = await setUpApp());
 });
 
 afterEach(() => jest.restoreAllMocks());
 
-const pressButton = (name) => pressControl('button', name);
-const advanceTime = (timeMs) => act(() => jest.advanceTimersByTimeAsync(timeMs));
-
 async function openBoard(url) {
   renderApp(url, services);
-  await layOutBoard();
+  await fireBoardLayout();
 }
 
 async function openSuggestions() {
   renderApp('/stroke-order', services);
-  fireEvent(await screen.findByTestId('character-grid'), 'layout', LAYOUT_EVENT);
-  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', LAYOUT_EVENT);
+  fireLayout(await screen.findByTestId('character-grid'), 390, 700);
 }
 
-async function searchFor(text) {
+async function enterQuery(text) {
   renderApp('/stroke-order', services);
   fireEvent.changeText(await screen.findByLabelText('Type a character or pinyin'), text);
 }
@@ -56,17 +48,15 @@ describe('search', () => {
     { input: '〇', expected: UNAVAILABLE_MESSAGE },
     { input: '永'.repeat(100_000), expected: 'Too much text' },
   ])('shows "$expected"', async ({ input, expected }) => {
-    await searchFor(input);
+    await enterQuery(input);
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
   test("a character of the current lesson opens with the lesson's list", async () => {
-    await updateSettings(userDatabase, { textbookVolume: { grade: 2, semester: 1 } });
+    await updateSettings(database, { textbookVolume: { grade: 2, semester: 1 } });
     await openSuggestions();
     await screen.findByText('Current lesson: 小蝌蚪找妈妈');
-    // LegendList ignores presses until each of its rows has reported a layout.
-    for (const tile of screen.getAllByRole('button')) fireEvent(tile, 'layout', LAYOUT_EVENT);
     await advanceTime(500);
 
     await pressButton('条 tiáo');
@@ -76,7 +66,7 @@ describe('search', () => {
 
   test('the lesson of the latest sheet comes before the next lesson', async () => {
     const [{ id }] = await listLessons(await openContentDatabase(), 2, 1);
-    await updateSettings(userDatabase, { lastLessonId: id });
+    await updateSettings(database, { lastLessonId: id });
 
     await openSuggestions();
 
@@ -85,7 +75,7 @@ describe('search', () => {
   });
 
   test('one typed character opens its demonstration', async () => {
-    await searchFor(' “永” ');
+    await enterQuery(' “永” ');
 
     expect(await screen.findByLabelText('Stroke 1 of 5')).toBeOnTheScreen();
     expect(await screen.findByLabelText('yǒng')).toBeOnTheScreen();
@@ -100,7 +90,7 @@ describe('demonstration', () => {
   });
 
   test('the speed starts at the setting', async () => {
-    await updateSettings(userDatabase, { animSpeed: 2 });
+    await updateSettings(database, { animSpeed: 2 });
 
     await openBoard('/stroke-order?character=永');
 
@@ -139,7 +129,7 @@ describe('demonstration', () => {
     await screen.findByText('Restart');
     act(() => router.back());
 
-    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    expect(await findButton('Play')).toBeOnTheScreen();
   });
 
   test('a failed read can be retried', async () => {

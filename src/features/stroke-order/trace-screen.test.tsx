@@ -1,14 +1,13 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { getStrokeData } from '@/content/stroke-data';
 import { listTraceAttempts } from '@/storage/trace-attempts';
-import { openUserDatabase } from '@/storage/user-database';
 
 import { openContentDatabase } from '../../../scripts/content/open-content-database';
-import { createFakeServices } from '../../../test/fake-services';
-import { pressControl } from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
-import { drawStrokes, layOutBoard } from '../../../test/stroke-board';
+import { advanceTime, pressButton } from '../../../test/screens/actions';
+import { setUpApp } from '../../../test/screens/set-up-app';
+import { drawStrokes, fireBoardLayout } from '../../../test/screens/stroke-board';
 
 // The mock ends every animation at once; the library itself follows the fake timers.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -16,28 +15,26 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 const TAP = [[500, 500]];
 
 let services;
-let userDatabase;
+let database;
 /** The medians of 十. */
-let across;
-let down;
+let horizontalMedian;
+let verticalMedian;
 
 beforeAll(async () => {
-  [across, down] = (await getStrokeData(await openContentDatabase(), '十')).medians;
+  [horizontalMedian, verticalMedian] = (
+    await getStrokeData(await openContentDatabase(), '十')
+  ).medians;
 });
 
 beforeEach(async () => {
-  services = await createFakeServices();
-  userDatabase = await openUserDatabase(await services.databases.openUserConnection());
+  ({ services, database } = await setUpApp());
 });
 
 afterEach(() => jest.restoreAllMocks());
 
-const pressButton = (name) => pressControl('button', name);
-const advanceTime = (timeMs) => act(() => jest.advanceTimersByTimeAsync(timeMs));
-
 async function openBoard(url) {
   renderApp(url, services);
-  await layOutBoard();
+  await fireBoardLayout();
 }
 
 describe('tracing', () => {
@@ -50,14 +47,14 @@ describe('tracing', () => {
   test('a miss and a match play different haptics', async () => {
     await openBoard('/trace?character=十');
 
-    await drawStrokes(TAP, across);
+    await drawStrokes(TAP, horizontalMedian);
 
     expect(services.system.playHaptic.mock.calls).toEqual([['error'], ['success']]);
   });
 
   test('restart clears the strokes and the misses', async () => {
     await openBoard('/trace?character=十');
-    await drawStrokes(across, TAP);
+    await drawStrokes(horizontalMedian, TAP);
 
     await pressButton('Restart');
 
@@ -67,7 +64,7 @@ describe('tracing', () => {
 
   test('watching again returns to the same stroke', async () => {
     await openBoard('/trace?character=十');
-    await drawStrokes(across);
+    await drawStrokes(horizontalMedian);
 
     await pressButton('Show me');
     expect(screen.getByLabelText('Stroke order of 十')).toBeOnTheScreen();
@@ -80,7 +77,7 @@ describe('tracing', () => {
     await openBoard('/trace?character=十');
     const connection = await services.databases.openUserConnection();
     const failure = jest.spyOn(connection, 'executeQuery').mockRejectedValue(new Error('ENOSPC'));
-    await drawStrokes(across, TAP, down);
+    await drawStrokes(horizontalMedian, TAP, verticalMedian);
     await screen.findByText('Could not save this result.');
 
     failure.mockRestore();
@@ -88,24 +85,24 @@ describe('tracing', () => {
     await advanceTime(100);
 
     expect(screen.queryByText('Could not save this result.')).toBeNull();
-    expect(await listTraceAttempts(userDatabase, '十')).toMatchObject([
+    expect(await listTraceAttempts(database, '十')).toMatchObject([
       { strokesTotal: 2, strokesCorrect: 1, misses: 1 },
     ]);
   });
 
   test('"Again" starts a separate attempt', async () => {
     await openBoard('/trace?character=十');
-    await drawStrokes(across, down);
+    await drawStrokes(horizontalMedian, verticalMedian);
 
     await pressButton('Again');
-    await drawStrokes(across, down);
+    await drawStrokes(horizontalMedian, verticalMedian);
 
-    expect(await listTraceAttempts(userDatabase, '十')).toHaveLength(2);
+    expect(await listTraceAttempts(database, '十')).toHaveLength(2);
   });
 
   test('"Next character" follows the list', async () => {
     await openBoard('/trace?character=十&characters=一十永');
-    await drawStrokes(across, down);
+    await drawStrokes(horizontalMedian, verticalMedian);
 
     await pressButton('Next character');
 
@@ -115,7 +112,7 @@ describe('tracing', () => {
   test('the last character of the list offers a sheet and no next character', async () => {
     await openBoard('/trace?character=十&characters=一十');
 
-    await drawStrokes(across, down);
+    await drawStrokes(horizontalMedian, verticalMedian);
 
     expect(screen.getByRole('button', { name: 'Make a sheet' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Next character' })).toBeNull();
@@ -129,7 +126,7 @@ describe('tracing', () => {
 
   test('the last result of the list leads to the practice log', async () => {
     await openBoard('/trace?character=十&characters=一十');
-    await drawStrokes(across, down);
+    await drawStrokes(horizontalMedian, verticalMedian);
 
     await pressButton('See all results');
 

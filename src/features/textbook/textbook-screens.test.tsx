@@ -2,47 +2,33 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
-import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
-import { openUserDatabase } from '@/storage/user-database';
-import { useAddedCharactersStore } from '@/stores/added-characters-store';
-import { useDraftStore } from '@/stores/draft-store';
 
-import { createFakeServices } from '../../../test/fake-services';
 import { renderApp } from '../../../test/render-app';
+import { findButton, getButton, pressButton, pressControl } from '../../../test/screens/actions';
+import { submitPicker } from '../../../test/screens/picker';
+import { setUpApp } from '../../../test/screens/set-up-app';
 
 const LESSON_URL = '/textbook/2024-g2-s1-u1-reading-1';
 const UNIT_URL = '/textbook/unit?grade=1&semester=1&unit=1';
 const UNIT_TITLES = ['金木水火土', '口耳目手足', '日月山川', '语文园地一'];
-const JOB_TIMEOUT_MS = 20_000;
-
-beforeEach(() => useAddedCharactersStore.setState({}, true));
+const EXPORT_TIMEOUT_MS = 20_000;
 
 async function renderRoute(url) {
-  const services = await createFakeServices();
-  const connection = await services.databases.openUserConnection();
-  const database = await openUserDatabase(connection);
-  renderApp(url, services);
-  return { services, connection, database };
-}
-
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const app = await setUpApp();
+  renderApp(url, app.services);
+  return app;
 }
 
 async function addText(text) {
-  await press('button', 'Add characters');
+  await pressButton('Add characters');
   fireEvent.changeText(screen.getByLabelText('Characters to add'), text);
-  await press('button', 'Add to lesson');
+  await pressButton('Add to lesson');
 }
 
-async function runJob(name) {
-  await press('button', name);
+async function runExport(name) {
+  await pressButton(name);
   await screen.findByRole('button', { name, busy: true });
-  await screen.findByRole('button', { name, busy: false }, { timeout: JOB_TIMEOUT_MS });
-}
-
-async function listTitles(database) {
-  return (await listSheetSummaries(database)).map(({ title }) => title);
+  await screen.findByRole('button', { name, busy: false }, { timeout: EXPORT_TIMEOUT_MS });
 }
 
 test.each([
@@ -60,8 +46,8 @@ describe('the volume picker', () => {
   test('stores the chosen volume', async () => {
     const { database } = await renderRoute('/textbook');
 
-    await press('radio', 'Grade 3');
-    await press('radio', 'Semester 2');
+    await pressControl('radio', 'Grade 3');
+    await pressControl('radio', 'Semester 2');
 
     await waitFor(async () =>
       expect((await getSettings(database)).textbookVolume).toEqual({ grade: 3, semester: 2 }),
@@ -69,12 +55,12 @@ describe('the volume picker', () => {
   });
 
   test('labels the earlier edition, even when the choice cannot be stored', async () => {
-    const { connection } = await renderRoute('/textbook');
+    const { setReadOnly } = await renderRoute('/textbook');
     await screen.findByText('2024 edition');
-    await connection.executeQuery('PRAGMA query_only = ON', []);
+    await setReadOnly(true);
 
-    await press('radio', 'Grade 4');
-    await press('radio', 'Semester 2');
+    await pressControl('radio', 'Grade 4');
+    await pressControl('radio', 'Semester 2');
 
     expect(await screen.findByText('Earlier edition (2019)')).toBeOnTheScreen();
   });
@@ -83,13 +69,13 @@ describe('the volume picker', () => {
 describe('the lesson page', () => {
   test('passes the ticked characters to the editor in book order', async () => {
     await renderRoute(LESSON_URL);
-    await press('button', 'Select none: To write');
-    await press('checkbox', '蝌 kē');
-    await press('checkbox', '哪 nǎ');
+    await pressButton('Select none: To write');
+    await pressControl('checkbox', '蝌 kē');
+    await pressControl('checkbox', '哪 nǎ');
 
-    await press('button', 'Next');
+    const { content } = await submitPicker();
 
-    expect(useDraftStore.getState().draft.content).toMatchObject({
+    expect(content).toMatchObject({
       text: '哪 蝌',
       readings: ['nǎ', 'kē'],
     });
@@ -98,7 +84,7 @@ describe('the lesson page', () => {
   test('"Select all" ticks a whole section', async () => {
     await renderRoute(LESSON_URL);
 
-    await press('button', 'Select all: To recognise');
+    await pressButton('Select all: To recognise');
 
     expect(screen.getByText('24 characters')).toBeOnTheScreen();
   });
@@ -107,7 +93,7 @@ describe('the lesson page', () => {
     await renderRoute('/textbook/2024-g1-s1-u1-literacy-1');
 
     expect(await screen.findByText(/^This lesson has no characters to write/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+    expect(getButton('Next')).toBeDisabled();
   });
 
   test('a lesson with no characters accepts added ones', async () => {
@@ -121,7 +107,7 @@ describe('the lesson page', () => {
   test('a pinyin lesson opens a sheet of its finals', async () => {
     await renderRoute('/textbook/2024-g1-s1-u2-pinyin-1');
 
-    await press('button', 'Write this lesson’s pinyin');
+    await pressButton('Write this lesson’s pinyin');
 
     expect(useDraftStore.getState().draft.content.syllables).toEqual(['a', 'o', 'e']);
   });
@@ -141,7 +127,7 @@ describe('the lesson page', () => {
     await addText('永');
     await screen.findByRole('checkbox', { name: '永 yǒng' });
 
-    await press('button', 'Back');
+    await pressButton('Back');
     act(() => router.navigate(LESSON_URL));
 
     expect(await screen.findByRole('checkbox', { name: '永 yǒng' })).toBeChecked();
@@ -179,45 +165,45 @@ describe('the whole unit', () => {
   });
 
   test('printing and then exporting saves each lesson once', async () => {
-    const { services, database } = await renderRoute(UNIT_URL);
+    const { services, listSavedTitles } = await renderRoute(UNIT_URL);
 
-    await runJob('Print');
-    await runJob('Export PDF');
+    await runExport('Print');
+    await runExport('Export PDF');
 
     expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
     expect(services.files.shareExport).toHaveBeenCalledTimes(1);
-    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+    expect(await listSavedTitles()).toEqual(UNIT_TITLES);
   });
 
   test('a second visit saves no second set of sheets', async () => {
-    const { database } = await renderRoute(UNIT_URL);
-    await runJob('Print');
-    await press('button', 'Back');
+    const { listSavedTitles } = await renderRoute(UNIT_URL);
+    await runExport('Print');
+    await pressButton('Back');
     act(() => router.navigate(UNIT_URL));
 
-    await runJob('Print');
+    await runExport('Print');
 
-    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+    expect(await listSavedTitles()).toEqual(UNIT_TITLES);
   });
 
   test('a retry after a failed file write saves each lesson once', async () => {
-    const { services, database } = await renderRoute(UNIT_URL);
+    const { services, listSavedTitles } = await renderRoute(UNIT_URL);
     services.files.writeExport.mockRejectedValueOnce(new Error('ENOSPC'));
-    await runJob('Export PDF');
+    await runExport('Export PDF');
     expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
 
-    await runJob('Export PDF');
+    await runExport('Export PDF');
 
     expect(services.files.shareExport).toHaveBeenCalledTimes(1);
-    expect(await listTitles(database)).toEqual(UNIT_TITLES);
+    expect(await listSavedTitles()).toEqual(UNIT_TITLES);
   });
 
   test('a failed save is reported and prints nothing', async () => {
-    const { services, connection } = await renderRoute(UNIT_URL);
-    await screen.findByRole('button', { name: 'Print' });
-    await connection.executeQuery('PRAGMA query_only = ON', []);
+    const { services, setReadOnly } = await renderRoute(UNIT_URL);
+    await findButton('Print');
+    await setReadOnly(true);
 
-    await runJob('Print');
+    await runExport('Print');
 
     expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
     expect(services.printer.printPdf).not.toHaveBeenCalled();
@@ -225,21 +211,21 @@ describe('the whole unit', () => {
 
   test('a combined dictation is saved as one sheet', async () => {
     const { database } = await renderRoute(UNIT_URL);
-    await press('radio', 'Dictation');
-    await press('switch', 'Combine into one sheet');
+    await pressControl('radio', 'Dictation');
+    await pressControl('switch', 'Combine into one sheet');
 
-    await runJob('Print');
+    await runExport('Print');
 
-    expect(await listTitles(database)).toEqual(['Grade 1, Semester 1 Unit 1 (Dictation)']);
+    expect(await listSavedTitles()).toEqual(['Grade 1, Semester 1 Unit 1 (Dictation)']);
   });
 
   test('a dictation is saved beside the writing practice', async () => {
-    const { database } = await renderRoute('/textbook/unit?grade=1&semester=1&unit=2');
-    await runJob('Print');
-    await press('radio', 'Dictation');
+    const { listSavedTitles } = await renderRoute('/textbook/unit?grade=1&semester=1&unit=2');
+    await runExport('Print');
+    await pressControl('radio', 'Dictation');
 
-    await runJob('Print');
+    await runExport('Print');
 
-    expect(await listTitles(database)).toEqual(['语文园地二 (Dictation)', '语文园地二']);
+    expect(await listSavedTitles()).toEqual(['语文园地二 (Dictation)', '语文园地二']);
   });
 });

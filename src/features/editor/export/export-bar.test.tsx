@@ -1,5 +1,5 @@
 import { printAsync } from 'expo-print';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { PixelRatio, StyleSheet } from 'react-native';
 
 import { printer } from '@/device/printer';
@@ -7,13 +7,12 @@ import { DEFAULT_LAYOUT } from '@/sheet/layout';
 
 import { buildHanContent } from '../../../../test/build-sheet';
 import { readPdf } from '../../../../test/read-pdf';
+import { fireLayout, getButton, pressButton, pressControl } from '../../../../test/screens/actions';
 import {
-  fireLayout,
   openNewSheet,
   openStoredSheet,
-  pressControl,
   waitUntilExportable,
-} from '../../../../test/render-editor';
+} from '../../../../test/screens/editor';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 
@@ -23,7 +22,7 @@ const TWO_PAGE_CONTENT = buildHanContent({
 });
 
 async function runExport(buttonName) {
-  pressControl(buttonName);
+  await pressButton(buttonName);
   await waitUntilExportable();
 }
 
@@ -39,8 +38,9 @@ function findOffscreenPage() {
 test('two quick taps on Export PDF share one file', async () => {
   const { services } = await openNewSheet();
 
-  pressControl('Export PDF');
-  await runExport('Export PDF');
+  fireEvent.press(getButton('Export PDF'));
+  fireEvent.press(getButton('Export PDF'));
+  await waitUntilExportable();
 
   expect(services.files.shareExport).toHaveBeenCalledTimes(1);
 });
@@ -48,8 +48,9 @@ test('two quick taps on Export PDF share one file', async () => {
 test('two quick taps on Print make one job', async () => {
   const { services } = await openNewSheet();
 
-  pressControl('Print');
-  await runExport('Print');
+  fireEvent.press(getButton('Print'));
+  fireEvent.press(getButton('Print'));
+  await waitUntilExportable();
 
   expect(services.printer.printPdf).toHaveBeenCalledTimes(1);
 });
@@ -94,8 +95,8 @@ test('printing proceeds when the save fails', async () => {
 test('after "Could not save file." a retry exports the edited draft', async () => {
   const { services } = await openNewSheet();
   services.files.writeExport.mockRejectedValueOnce(new Error('ENOSPC'));
-  pressControl('Page', 'tab');
-  pressControl('Letter', 'radio');
+  await pressControl('tab', 'Page');
+  await pressControl('radio', 'Letter');
   await runExport('Export PDF');
   expect(screen.getByText('Could not save file.')).toBeOnTheScreen();
 
@@ -122,7 +123,7 @@ test.each([
 ])('the captured view of $input paper measures $expected pixels', async ({ input, expected }) => {
   await openNewSheet({ layout: { ...DEFAULT_LAYOUT, paper: input } });
 
-  pressControl('Export PNG');
+  await pressButton('Export PNG');
 
   const { width, height } = StyleSheet.flatten((await findOffscreenPage()).props.style);
   expect([width, height].map((size) => PixelRatio.getPixelSizeForLayoutSize(size))).toEqual(
@@ -132,10 +133,10 @@ test.each([
 
 test('"This page" shares the page in the preview', async () => {
   const { services } = await openNewSheet({ content: TWO_PAGE_CONTENT });
-  pressControl('Next page');
+  await pressButton('Next page');
 
-  pressControl('Export PNG');
-  pressControl('This page');
+  await pressButton('Export PNG');
+  await pressButton('This page');
   fireLayout(await findOffscreenPage());
 
   await waitFor(() =>
@@ -149,7 +150,7 @@ test('a failed capture shows "Could not save file."', async () => {
   const { services } = await openNewSheet();
   services.pageCapture.capturePng.mockRejectedValueOnce(new Error('Out of memory'));
 
-  pressControl('Export PNG');
+  await pressButton('Export PNG');
   fireLayout(await findOffscreenPage());
 
   expect(await screen.findByText('Could not save file.')).toBeOnTheScreen();

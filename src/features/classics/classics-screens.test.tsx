@@ -1,43 +1,40 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../../test/fake-services';
-import {
-  failContentReads,
-  getNextButton,
-  pressControl,
-  submitPicker,
-} from '../../../test/picker-screen';
 import { renderApp } from '../../../test/render-app';
+import { findButton, getButton, pressButton, pressControl } from '../../../test/screens/actions';
+import { submitPicker } from '../../../test/screens/picker';
+import { failContentReads } from '../../../test/screens/set-up-app';
 
 const PIECE_URL = '/classics/piece/tang-jing-ye-si';
 
-async function searchFrom(url, searchText) {
+async function searchPieces(url, searchText) {
   renderApp(url, await createFakeServices());
   fireEvent.changeText(await screen.findByRole('searchbox'), searchText);
 }
 
 test.each(['静夜', '李白', '疑是地上霜'])('a search for %s finds 静夜思', async (searchText) => {
-  await searchFrom('/classics', searchText);
+  await searchPieces('/classics', searchText);
 
-  expect(await screen.findByRole('button', { name: '静夜思, 唐·李白' })).toBeOnTheScreen();
+  expect(await findButton('静夜思, 唐·李白')).toBeOnTheScreen();
 });
 
 test.each(['/classics', '/classics/song'])('%s refuses a search of 1 MB', async (url) => {
-  await searchFrom(url, '字'.repeat(350_000));
+  await searchPieces(url, '字'.repeat(350_000));
 
   expect(screen.getByText(/^That is too long to search for/)).toBeOnTheScreen();
 });
 
 test('a search in one collection also finds the pieces of another', async () => {
-  await searchFrom('/classics/song', '静夜思');
+  await searchPieces('/classics/song', '静夜思');
 
-  expect(await screen.findByRole('button', { name: '静夜思, 唐·李白' })).toBeOnTheScreen();
+  expect(await findButton('静夜思, 唐·李白')).toBeOnTheScreen();
 });
 
 test('a search without results leads to Free text', async () => {
-  await searchFrom('/classics', '再别康桥');
+  await searchPieces('/classics', '再别康桥');
 
-  await pressControl('button', 'Type it in Free text');
+  await pressButton('Type it in Free text');
 
   expect(screen).toHavePathname('/free-text');
 });
@@ -66,10 +63,10 @@ test('"Character by character" makes a drill', async () => {
 test('Next is disabled without a line', async () => {
   renderApp(PIECE_URL, await createFakeServices());
 
-  await pressControl('button', 'Select none');
+  await pressButton('Select none');
 
   expect(screen.getByText('Pick a line')).toBeOnTheScreen();
-  expect(getNextButton()).toBeDisabled();
+  expect(getButton('Next')).toBeDisabled();
 });
 
 test.each(['/classics/ming', '/classics/piece/unknown'])('%s is not found', async (url) => {
@@ -83,11 +80,11 @@ test('a failed read of a collection can be retried', async () => {
   renderApp('/classics', services);
   await screen.findByText('45 poems');
   const failure = await failContentReads(services);
-  await pressControl('button', 'Tang poems, 45 poems');
+  await pressButton('Tang poems, 45 poems');
   await screen.findByText('Could not load this');
   failure.mockRestore();
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: '咏鹅, 唐·骆宾王' })).toBeOnTheScreen();
+  expect(await findButton('咏鹅, 唐·骆宾王')).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BOARD_MARGIN, BOARD_UNITS } from '@/features/stroke-order/board/board-geometry';
+import { fireLayout } from './actions';
 
 /** Gives the board a size at which one point is one em-box unit. */
-export async function layOutBoard() {
-  const layout = { width: BOARD_UNITS, height: BOARD_UNITS };
-  fireEvent(await screen.findByTestId('board-frame'), 'layout', { nativeEvent: { layout } });
+export async function fireBoardLayout() {
+  fireLayout(await screen.findByTestId('board-frame'), BOARD_UNITS, BOARD_UNITS);
 }
 
 /** Calls the canvas's touch callbacks, which `fireGestureHandler` does not support. */

@@ -1,23 +1,14 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSheet } from '@/storage/sheets/get-sheet';
-import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
 import { saveSheet } from '@/storage/sheets/save-sheet';
-import { openUserDatabase } from '@/storage/user-database';
 import { useDraftStore } from '@/stores/draft-store';
 
-import { buildSheet } from './build-sheet';
-import { createFakeServices } from './fake-services';
-import { renderApp } from './render-app';
-
-export function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
-export function fireLayout(element, width = 390, height = 500) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-}
+import { buildSheet } from '../build-sheet';
+import { renderApp } from '../render-app';
+import { fireLayout } from './actions';
+import { setUpApp } from './set-up-app';
 
 /** Waits until no export runs, so that the export buttons accept a press. */
 export function waitUntilExportable() {
@@ -36,20 +27,12 @@ export async function navigateToEditor(href) {
 
 /** Mounts the app at Home, with `savedSheets` in its database. */
 export async function renderHome(savedSheets = []) {
-  const services = await createFakeServices();
-  const connection = await services.databases.openUserConnection();
-  const database = await openUserDatabase(connection);
+  const app = await setUpApp();
+  const { services, database } = app;
   for (const sheet of savedSheets) await saveSheet(database, sheet, new Date(2027, 0, 1));
   renderApp('/', services);
   await screen.findByRole('tab', { name: 'Home' });
-  return {
-    services,
-    connection,
-    listSavedTitles: async () => (await listSheetSummaries(database)).map(({ title }) => title),
-    getSavedSheet: async (id = 'sheet-1') => (await getSheet(database, id)).sheet,
-    /** Makes SQLite refuse every write. */
-    setReadOnly: (isReadOnly) => connection.executeQuery(`PRAGMA query_only = ${isReadOnly}`, []),
-  };
+  return { ...app, getSavedSheet: async () => (await getSheet(database, 'sheet-1')).sheet };
 }
 
 /** Opens `buildSheet(overrides)` in the Layout editor as a new draft, as a picker does. */

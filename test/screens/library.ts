@@ -2,8 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { DEFAULT_LAYOUT } from '@/sheet/layout';
 
-import { buildHanContent, buildSheet } from './build-sheet';
-import { renderApp } from './render-app';
+import { buildHanContent, buildSheet } from '../build-sheet';
+import { renderApp } from '../render-app';
+import { findButton } from './actions';
 
 export const SAVED_AT = new Date(2027, 0, 10, 9);
 export const SHEETS = [
@@ -19,13 +20,13 @@ export const SHEETS = [
 
 export async function openLibrary(services) {
   renderApp('/library', services);
-  await screen.findByRole('button', { name: /^Lesson, / });
+  await findButton(/^Lesson, /);
 }
 
 export function searchLibrary(query) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
-export function damagePoem(connection) {
+export function corruptPoemContent(connection) {
   return connection.executeQuery("update sheets set content = '{' where id = 'poem'", []);
 }
