@@ -82,10 +82,10 @@ test('a failed sheet of mistakes is reported, and a retry opens the editor', asy
   const score = { strokesTotal: 5, strokesCorrect: 3, misses: 2 };
   await insertTraceAttempt(database, { id: '1', character: '永', createdAt: SAVED_AT, ...score });
   renderApp('/practice-log', services);
-  await pressWithFailingContent('Make a sheet of mistakes', /^Could not make the sheet/);
+  await pressWithFailingContent('Make a review sheet', /^Could not make the sheet/);
 
   fireEvent.press(
-    await screen.findByRole('button', { name: 'Make a sheet of mistakes', disabled: false }),
+    await screen.findByRole('button', { name: 'Make a review sheet', disabled: false }),
   );
 
   await waitFor(() => expect(screen).toHavePathname('/editor'));

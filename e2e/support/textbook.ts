@@ -1,17 +1,17 @@
 import { getButton } from './app';
 
 /** Grade 2, semester 1, unit 1, lesson 1: 小蝌蚪找妈妈, whose write characters are 两条哪宽那短孩成. */
-export const DEFAULT_LESSON_ID = '2024-g2-s1-u1-reading-1';
+const DEFAULT_LESSON_ID = '2024-g2-s1-u1-reading-1';
 
-/** Loads the app at a lesson page. `search` holds preview parameters, such as `?seed=small`. */
-export async function openLesson(page, lessonId = DEFAULT_LESSON_ID, search = '') {
-  await page.goto(`/textbook/${lessonId}${search}`);
+/** Loads the app at a lesson page. */
+export async function openLesson(page, lessonId = DEFAULT_LESSON_ID) {
+  await page.goto(`/textbook/${lessonId}`);
   await getButton(page, /^(Next|下一步)$/).waitFor();
 }
 
 /** Loads the app at a lesson page, and opens its write characters in the Layout editor. */
-export async function openLessonInEditor(page, lessonId = DEFAULT_LESSON_ID, search = '') {
-  await openLesson(page, lessonId, search);
+export async function openLessonInEditor(page) {
+  await openLesson(page);
   await getButton(page, /^(Next|下一步)$/).click();
   await page.waitForURL(/\/editor/);
 }

@@ -1,7 +1,7 @@
 import { createClassicContent, getClassicTitle } from '@/content/classic-content';
 import { getClassicPiece } from '@/content/classics';
 import type { ContentDatabase } from '@/content/content-database';
-import { createLessonContent, getLessonTitle } from '@/content/lesson-content';
+import { createLessonContent } from '@/content/lesson-content';
 import { getLesson } from '@/content/lessons';
 import { createTextContent } from '@/content/text-content';
 import { getDefaultTitle } from '@/sheet/parse/get-default-title';
@@ -39,7 +39,7 @@ async function loadLesson(database: ContentDatabase, lessonId: string): Promise<
   const lesson = await getLesson(database, lessonId);
   if (!lesson) throw new Error(`No lesson has the id "${lessonId}"`);
   if (lesson.writeChars === '') throw new Error(`Lesson "${lessonId}" has no write characters`);
-  return { title: getLessonTitle(lesson), content: createLessonContent(lesson) };
+  return { title: lesson.title, content: createLessonContent(lesson) };
 }
 
 async function loadClassic(

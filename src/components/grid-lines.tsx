@@ -12,7 +12,7 @@ import {
 import type { GridType } from '@/sheet/layout';
 import { useColors, type ColorName } from '@/ui/use-colors';
 
-interface GridLinesProps {
+export interface GridLinesProps {
   gridType: GridType;
   /** Side of a cell on screen, in points, which keeps the lines one point wide. */
   cellSize: number;

@@ -1,3 +1,4 @@
+import { getOutlineBounds, listOutlinePoints } from '@/sheet/geometry/outline';
 import { FONT_FAMILIES } from '@/sheet/layout';
 
 import { createContentDatabase } from './content-database';
@@ -10,29 +11,8 @@ beforeAll(async () => {
   database = await openContentDatabase();
 });
 
-function listPoints(outline) {
-  const points = [];
-  for (let index = 0; index < outline.length;) {
-    const pointCount = [1, 1, 2, 3, 0][outline[index++]];
-    for (let count = 0; count < pointCount; count++)
-      points.push([outline[index++], outline[index++]]);
-  }
-  return points;
-}
-
-function getBounds(outline) {
-  const points = listPoints(outline);
-  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-  return {
-    left: Math.min(...xs),
-    right: Math.max(...xs),
-    top: Math.min(...ys),
-    bottom: Math.max(...ys),
-  };
-}
-
 function isClockwise(outline) {
-  const points = listPoints(outline);
+  const points = listOutlinePoints(outline);
   const doubleArea = points.reduce((area, [x, y], index) => {
     const [nextX, nextY] = points[(index + 1) % points.length];
     return area + x * nextY - nextX * y;
@@ -80,17 +60,17 @@ test('coverage lists each fallback and missing character once', async () => {
 
 test.each(FONT_FAMILIES)('国 is centred in the em box in %s', async (fontFamily) => {
   const { outlines } = (await loadHanGlyphs(database, fontFamily, '国')).get('国');
-  const { left, right, top, bottom } = getBounds(outlines.flat());
+  const { minX, minY, maxX, maxY } = getOutlineBounds(outlines);
 
-  expect(Math.hypot((left + right) / 2 - 512, (top + bottom) / 2 - 512)).toBeLessThan(50);
+  expect(Math.hypot((minX + maxX) / 2 - 512, (minY + maxY) / 2 - 512)).toBeLessThan(50);
 });
 
 test.each(FONT_FAMILIES)('。 is in the lower left quarter in %s', async (fontFamily) => {
   const { outlines } = (await loadHanGlyphs(database, fontFamily, '。')).get('。');
-  const { right, top } = getBounds(outlines[0]);
+  const { maxX, minY } = getOutlineBounds([outlines[0]]);
 
-  expect(right).toBeLessThan(512);
-  expect(top).toBeGreaterThan(512);
+  expect(maxX).toBeLessThan(512);
+  expect(minY).toBeGreaterThan(512);
 });
 
 test('a cached glyph is not queried again', async () => {
@@ -127,9 +107,8 @@ test.each(['pinyin', 'english'])('the %s face has pinyin letters and operators',
 });
 
 test.each([...'0123456789'])('the english digit %s is 700 units high', async (digit) => {
-  const { top, bottom } = getBounds(
-    (await loadLatinFaces(database)).english.glyphs.get(digit).outline,
-  );
+  const { outline } = (await loadLatinFaces(database)).english.glyphs.get(digit);
+  const { minY, maxY } = getOutlineBounds([outline]);
 
-  expect(Math.abs(bottom - top - 700)).toBeLessThan(25);
+  expect(Math.abs(maxY - minY - 700)).toBeLessThan(25);
 });

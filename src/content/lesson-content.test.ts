@@ -1,9 +1,5 @@
-import {
-  createLessonContent,
-  createUnitContent,
-  getLessonTitle,
-  listLessonCharacters,
-} from './lesson-content';
+import { createLessonContent, createUnitContent, listLessonCharacters } from './lesson-content';
+import { createLessonSheet } from './lesson-sheet';
 import { getLesson } from './lessons';
 import { openContentDatabase } from '../../scripts/content/open-content-database';
 
@@ -50,7 +46,7 @@ test('a character added to the write table follows the whole word table', () => 
 });
 
 test('the title is the lesson title', () => {
-  expect(getLessonTitle(lesson)).toBe('小蝌蚪找妈妈');
+  expect(createLessonSheet(lesson, {}).title).toBe('小蝌蚪找妈妈');
 });
 
 test("a unit's words are the word tables, or else the write characters, each once", () => {

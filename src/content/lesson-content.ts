@@ -81,8 +81,3 @@ export function createUnitContent(lessons: readonly TextbookLesson[]): HanConten
     attribution: null,
   };
 }
-
-/** Returns the title of a sheet made from `lesson`. */
-export function getLessonTitle(lesson: TextbookLesson): string {
-  return lesson.title;
-}

@@ -2,7 +2,7 @@ import { createLayout } from '@/sheet/controls/layout-changes';
 import type { Layout } from '@/sheet/layout';
 import type { SheetDraft } from '@/sheet/sheet';
 
-import { createLessonContent, getLessonTitle, type LessonCharacter } from './lesson-content';
+import { createLessonContent, type LessonCharacter } from './lesson-content';
 import type { TextbookLesson } from './lessons';
 
 /** Returns a new sheet of `characters`, which default to the lesson's write table. */
@@ -13,7 +13,7 @@ export function createLessonSheet(
 ): Omit<SheetDraft, 'id'> {
   const content = createLessonContent(lesson, characters);
   return {
-    title: getLessonTitle(lesson),
+    title: lesson.title,
     sourceType: 'textbook',
     sourceRef: lesson.id,
     content,

@@ -1,17 +1,10 @@
+import { COMMAND_POINT_COUNTS } from '@/sheet/geometry/outline';
 import { type Outline, PathCommand } from '@/sheet/glyph';
 
 import { decodeVarints, encodeVarints } from './varint-stream';
 
 // Format: a varint stream with each outline's length, followed by the outline. A point is stored
 // as its difference from a prediction, which is normally the previous point.
-
-const POINT_COUNTS: Readonly<Record<number, number>> = {
-  [PathCommand.move]: 1,
-  [PathCommand.line]: 1,
-  [PathCommand.quadratic]: 2,
-  [PathCommand.cubic]: 3,
-  [PathCommand.close]: 0,
-};
 
 /** Converts the coordinates of `values`, in place, to differences or back to absolute values. */
 function convertCoordinates(values: number[], target: 'differences' | 'absolute'): number[] {
@@ -24,7 +17,7 @@ function convertCoordinates(values: number[], target: 'differences' | 'absolute'
   let index = 0;
   while (index < values.length) {
     const command = values[index++] ?? NaN;
-    const pointCount = POINT_COUNTS[command];
+    const pointCount = COMMAND_POINT_COUNTS[command];
     if (pointCount === undefined) throw new Error(`Unknown path command: ${command}`);
     // Consecutive TrueType curves usually meet halfway between their control points, so that the
     // step to the control point repeats the previous step.

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { joinErhua } from '@/pinyin/erhua';
-import { listHanCharacters } from '@/pinyin/han-characters';
+import { HAN_RUNS, listHanCharacters } from '@/pinyin/han-characters';
 import { countTextLength } from '@/sheet/parse/count-text-length';
 import { normalizeText } from '@/sheet/parse/normalize-text';
 import { parseHanText } from '@/sheet/parse/parse-han-text';
@@ -37,7 +37,7 @@ async function createPinyinContent(
   text: string,
 ): Promise<ParseResult<PinyinContent>> {
   const readings = await listReadings(database, text);
-  const pinyinText = text.replace(/\p{Script=Han}+/gu, (clause) => {
+  const pinyinText = text.replace(HAN_RUNS, (clause) => {
     // A character with no reading stays in the text, so that the parser removes and names it.
     const syllables = [...clause].map((character) => readings.shift() || character);
     return ` ${compact(joinErhua(syllables)).join(' ')} `;

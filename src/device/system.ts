@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 
 import type { HapticEvent, System } from '@/services/services';
@@ -8,7 +8,6 @@ import type { HapticEvent, System } from '@/services/services';
 const HAPTIC_PLAYERS: Record<HapticEvent, () => Promise<void>> = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
-  selection: () => selectionAsync(),
 };
 
 export const system: System = {

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { AnnotatedText, HanContent } from '@/sheet/sheet-content';
 
 import { ERHUA_READING } from './erhua';
+import { HAN_RUNS } from './han-characters';
 import type { Lexicon } from './lexicon';
 
 export interface ReadingLocation {
@@ -35,7 +36,7 @@ function findInText(
   wordIndex: number | null,
   characterReadings: Lexicon['characterReadings'],
 ): PolyphoneOccurrence[] {
-  const clauses = (text.match(/\p{Script=Han}+/gu) ?? []).map((clause) => [...clause]);
+  const clauses = (text.match(HAN_RUNS) ?? []).map((clause) => [...clause]);
   return clauses
     .flatMap((clause) => clause.map((character, offset) => ({ clause, character, offset })))
     .flatMap(({ clause, character, offset }, index) => {

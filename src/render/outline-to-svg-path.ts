@@ -64,3 +64,7 @@ export function shapesToSvgPath(shapes: readonly Shape[]): string {
     .map(({ outline, offsetX, offsetY }) => translatedOutlineToSvgPath(outline, offsetX, offsetY))
     .join('');
 }
+
+export function strokesToSvgPath(strokes: readonly Outline[]): string {
+  return strokes.map(outlineToSvgPath).join('');
+}

@@ -69,7 +69,7 @@ export interface PageCapture {
   capturePng(view: View): Promise<Uint8Array>;
 }
 
-export type HapticEvent = 'success' | 'error' | 'selection';
+export type HapticEvent = 'success' | 'error';
 
 export interface System {
   openSettings(): Promise<void>;

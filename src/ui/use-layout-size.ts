@@ -1,10 +1,14 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-interface LayoutSize {
-  /** 0 until the first layout event. */
+/** In points. */
+export interface Size {
   width: number;
   height: number;
+}
+
+/** The size is 0 until the first layout event. */
+interface LayoutSize extends Size {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 

@@ -1,6 +1,6 @@
 import { zip } from 'es-toolkit';
 
-import { listHanCharacters } from '@/pinyin/han-characters';
+import { countHanCharacters, listHanCharacters } from '@/pinyin/han-characters';
 import { splitSyllables } from '@/pinyin/syllables';
 
 /** Text with one space-separated syllable per Han character. */
@@ -13,7 +13,7 @@ export function hasSyllablePerCharacter(texts: string[], pinyins: string[]): boo
   return (
     texts.length === pinyins.length &&
     zip(texts, pinyins).every(
-      ([text, pinyin]) => listHanCharacters(text).length === splitSyllables(pinyin).length,
+      ([text, pinyin]) => countHanCharacters(text) === splitSyllables(pinyin).length,
     )
   );
 }

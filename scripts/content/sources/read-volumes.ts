@@ -4,12 +4,10 @@ import { z } from 'zod';
 
 import { EDITIONS, LESSON_KINDS } from '@/content/content-enums';
 
+import { GRADES, SEMESTERS } from '@/content/volume-sequence';
 import { CONTENT_DIRECTORY } from '../content-paths';
 import { hasSyllablePerCharacter } from './annotated-text';
 import { readJsonFile } from './read-json-file';
-
-const GRADES = [1, 2, 3, 4, 5, 6];
-const SEMESTERS = [1, 2];
 
 const hanTextSchema = z.string().regex(/^\p{Script=Han}*$/u);
 const printedCountSchema = z.int().positive().nullable();

@@ -3,6 +3,7 @@ import { maxBy } from 'es-toolkit';
 import type { Median } from '@/content/median-codec';
 import type { StrokeName } from '@/content/stroke-names';
 
+import { getDistance } from '@/strokes/polyline';
 import { STROKE_CODE_RULES } from './stroke-code-rules';
 import type { Point } from '../glyphs/path-segments';
 
@@ -29,10 +30,6 @@ function getEndPoints(median: Median): [start: Point, end: Point] {
   const [start, end] = [median[0], median.at(-1)];
   if (!start || !end) throw new Error('Expected a median with at least one point');
   return [start, end];
-}
-
-function getDistance([fromX, fromY]: Point, [toX, toY]: Point): number {
-  return Math.hypot(toX - fromX, toY - fromY);
 }
 
 function resolveHookOrSweep(median: Median): StrokeName | null {

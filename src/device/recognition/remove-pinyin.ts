@@ -1,3 +1,4 @@
+import { countHanCharacters } from '@/pinyin/han-characters';
 import type { FramedLine } from './deskew-lines';
 
 /** Textbook pinyin is about half as tall as its characters. A higher ratio removes more. */
@@ -9,7 +10,6 @@ const MIN_LETTERS_PER_MISREAD_HAN = 8;
 /** The syllable count from which a run inside a Han line is pinyin even without tone marks. */
 const MIN_TONELESS_SYLLABLE_COUNT = 3;
 
-const HAN_PATTERN = /\p{Script=Han}/gu;
 const LETTER_PATTERN = /\p{Script=Latin}/gu;
 const WORD_PATTERN = /[\p{Script=Latin}\p{M}\d]+/gu;
 /** Consecutive words with the spaces around them. */
@@ -20,10 +20,6 @@ const INITIAL = '(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])';
 // Recognizers read a vowel with a tone mark as a digit (ó as 6), or add or change its diacritic.
 const FINAL = '[aɑeiıouv\\d]{1,3}(?:n[gɡ]?|r)?';
 const SYLLABLES_PATTERN = new RegExp(`^${INITIAL}?${FINAL}(?:${INITIAL}${FINAL})*$`);
-
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
-}
 
 function hasDiacritic(text: string): boolean {
   return /[a-zɑ]\p{M}/u.test(text.normalize('NFD'));
@@ -59,8 +55,8 @@ function isDirectlyAbove(line: FramedLine, baseLine: FramedLine): boolean {
 }
 
 function isAnnotationLine(line: FramedLine, hanLines: readonly FramedLine[]): boolean {
-  const letterCount = countMatches(line.text, LETTER_PATTERN);
-  const hanCount = countMatches(line.text, HAN_PATTERN);
+  const letterCount = line.text.match(LETTER_PATTERN)?.length ?? 0;
+  const hanCount = countHanCharacters(line.text);
   if (letterCount === 0 || letterCount < hanCount * MIN_LETTERS_PER_MISREAD_HAN) return false;
 
   const baseLines = hanLines.filter((hanLine) => isDirectlyAbove(line, hanLine));
@@ -86,7 +82,7 @@ function removeInlinePinyin(text: string, isAnnotatedPage: boolean): string {
 
 /** Removes the pinyin above or within Han lines. A page without Han characters is unchanged. */
 export function removePinyin(lines: readonly FramedLine[]): readonly FramedLine[] {
-  const hanLines = lines.filter((line) => countMatches(line.text, HAN_PATTERN) > 0);
+  const hanLines = lines.filter((line) => countHanCharacters(line.text) > 0);
   if (hanLines.length === 0) return lines;
 
   const isAnnotatedPage = lines.some((line) => hasDiacritic(line.text));

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/not-found-screen';
-import { QueryView } from '@/components/query-view';
+import { PendingScreen } from '@/components/pending-screen';
 import { getClassicPiece } from '@/content/classics';
 import { useContentQuery } from '@/queries/use-content-query';
-import { Screen } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
 
 import { LinePicker } from './line-picker';
 
@@ -19,9 +17,5 @@ export function PieceScreen(): ReactElement {
   );
   if (query.data) return <LinePicker key={pieceId} piece={query.data} />;
   if (query.isSuccess) return <NotFoundScreen />;
-  return (
-    <Screen header={<ScreenHeader title={t('title')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen query={query} title={t('title')} />;
 }

@@ -2,11 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '@/components/query-view';
+import { PendingScreen } from '@/components/pending-screen';
 import { useDatabases } from '@/queries/databases-context';
 import { getSheet } from '@/storage/sheets/get-sheet';
-import { Screen } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
 
 import { SheetEditor } from './sheet-editor';
 import { UnavailableSheetScreen } from './unavailable-sheet-screen';
@@ -23,11 +21,7 @@ export function SavedSheetEditor({ sheetId }: { sheetId: string }): ReactElement
   });
 
   if (!query.data) {
-    return (
-      <Screen header={<ScreenHeader title={t('title')} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <PendingScreen query={query} title={t('title')} />;
   }
   if (query.data.status !== 'found') return <UnavailableSheetScreen reason={query.data.status} />;
   return <SheetEditor initialDraft={query.data.sheet} isInitiallySaved />;

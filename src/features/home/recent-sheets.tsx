@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { CharacterCells } from '@/components/character-cells';
 import { QueryView } from '@/components/query-view';
 import { SheetThumbnail } from '@/components/sheet-thumbnail';
+import { formatSheetTitle } from '@/i18n/format-sheet-title';
 import { useUserQuery } from '@/queries/use-user-query';
 import { listSheetSummaries, type SheetSummary } from '@/storage/sheets/list-sheet-summaries';
 import { openSavedSheet } from '@/stores/use-open-editor';
@@ -35,7 +36,6 @@ function EmptyState(): ReactElement {
 }
 
 function SheetRow({ sheets, width }: { sheets: SheetSummary[]; width: number }): ReactElement {
-  const { t } = useTranslation('sheet');
   const thumbnailWidth = Math.max(
     MIN_THUMBNAIL_WIDTH,
     Math.floor((width + GAP) / RECENT_SHEET_COUNT - GAP),
@@ -48,7 +48,7 @@ function SheetRow({ sheets, width }: { sheets: SheetSummary[]; width: number }):
       contentContainerStyle={{ gap: GAP, paddingHorizontal: 16 }}
     >
       {sheets.map((sheet) => {
-        const title = sheet.title || t('untitled');
+        const title = formatSheetTitle(sheet.title);
         return (
           <Touchable
             key={sheet.id}

@@ -1,15 +1,11 @@
 import { clamp } from 'es-toolkit';
 
 import type { CropRegion } from '@/services/services';
+import type { Size } from '@/ui/use-layout-size';
 
 export const FULL_REGION: CropRegion = { left: 0, top: 0, right: 1, bottom: 1 };
 /** In points. It is also the minimum side of a region, so that handles never overlap. */
 export const HANDLE_SIZE = 44;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Corner {
   horizontalEdge: 'left' | 'right';

@@ -4,8 +4,9 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 
 import type { CropRegion } from '@/services/services';
 
+import type { Size } from '@/ui/use-layout-size';
 import { CornerBracket, CORNERS } from './corner-bracket';
-import { HANDLE_SIZE, moveCorner, moveRegion, type Size, type Translation } from './crop-geometry';
+import { HANDLE_SIZE, moveCorner, moveRegion, type Translation } from './crop-geometry';
 
 /** Android delivers no touch outside a parent, so the overlay exceeds the image by this much. */
 export const OVERLAY_MARGIN = HANDLE_SIZE / 2;

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TextbookVolume } from '@/content/lessons';
+import { SEMESTERS } from '@/content/volume-sequence';
 import { formatGrade, formatSemester } from '@/i18n/format-textbook';
 import { Text } from '@/ui/text';
-
-const SEMESTERS = [1, 2];
 
 /** One row per grade and one column per semester. `volumes` is sorted by both. */
 export function EditionTable({ volumes }: { volumes: readonly TextbookVolume[] }): ReactElement {

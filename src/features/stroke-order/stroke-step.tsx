@@ -1,15 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
+import { StrokeProgress } from '@/components/stroke-progress';
 import type { StrokeData } from '@/content/stroke-data';
 import { EM_UNITS } from '@/sheet/glyph';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { useColors } from '@/ui/use-colors';
-
-import { strokesToSvgPath } from './board/board-geometry';
 
 export const STEP_WIDTH = 68;
 const PICTURE_SIZE = 44;
@@ -29,7 +27,6 @@ export const StrokeStep = memo(function StrokeStep({
   onSelect,
 }: StrokeStepProps): ReactElement {
   const { t } = useTranslation('strokeOrder');
-  const colors = useColors();
   const number = strokeIndex + 1;
   const strokeName = strokeNames[strokeIndex];
   const name = strokeName ? t(`strokeName.${strokeName}`) : undefined;
@@ -41,9 +38,7 @@ export const StrokeStep = memo(function StrokeStep({
       style={{ width: STEP_WIDTH }}
     >
       <Svg width={PICTURE_SIZE} height={PICTURE_SIZE} viewBox={`0 0 ${EM_UNITS} ${EM_UNITS}`}>
-        <Path d={strokesToSvgPath(strokes.slice(number))} fill={colors.strokePlaceholder} />
-        <Path d={strokesToSvgPath(strokes.slice(0, strokeIndex))} fill={colors.text} />
-        <Path d={strokesToSvgPath(strokes.slice(strokeIndex, number))} fill={colors.strokeActive} />
+        <StrokeProgress strokes={strokes} strokeIndex={strokeIndex} />
       </Svg>
       <Text size="footnote" tone={isCurrent ? 'accent' : 'textMuted'} className="text-center">
         {name ?? label}

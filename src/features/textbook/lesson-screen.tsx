@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/not-found-screen';
+import { PendingScreen } from '@/components/pending-screen';
 import { getLesson } from '@/content/lessons';
 import { useContentQuery } from '@/queries/use-content-query';
 
 import { LessonPage } from './lesson-page';
-import { PendingScreen } from './pending-screen';
 
 export function LessonScreen(): ReactElement {
   const { lessonId } = useLocalSearchParams<{ lessonId: string }>();

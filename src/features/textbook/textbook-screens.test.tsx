@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
 
+import { useDraftStore } from '@/stores/draft-store';
 import { renderApp } from '../../../test/render-app';
 import { findButton, getButton, pressButton, pressControl } from '../../../test/screens/actions';
 import { submitPicker } from '../../../test/screens/picker';
@@ -210,7 +211,7 @@ describe('the whole unit', () => {
   });
 
   test('a combined dictation is saved as one sheet', async () => {
-    const { database } = await renderRoute(UNIT_URL);
+    const { listSavedTitles } = await renderRoute(UNIT_URL);
     await pressControl('radio', 'Dictation');
     await pressControl('switch', 'Combine into one sheet');
 

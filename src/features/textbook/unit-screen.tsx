@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/not-found-screen';
+import { PendingScreen } from '@/components/pending-screen';
 import { listLessons } from '@/content/lessons';
 import { useContentQuery } from '@/queries/use-content-query';
 
-import { PendingScreen } from './pending-screen';
 import { UnitPage } from './unit-page';
 
 export function UnitScreen(): ReactElement {

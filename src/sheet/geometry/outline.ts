@@ -33,20 +33,24 @@ export function createShape(outline: Outline, offsetX = 0, offsetY = 0): Shape {
   return { outline, offsetX: Math.round(offsetX), offsetY: Math.round(offsetY) };
 }
 
-/** Returns the bounds of the end points and control points of `outlines`. */
-export function getOutlineBounds(outlines: readonly Outline[]): Bounds {
-  const xs: number[] = [];
-  const ys: number[] = [];
-  for (const outline of outlines) {
-    let index = 0;
-    while (index < outline.length) {
-      const pointCount = COMMAND_POINT_COUNTS[outline[index++] ?? PathCommand.close] ?? 0;
-      for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
-        xs.push(outline[index++] ?? 0);
-        ys.push(outline[index++] ?? 0);
-      }
+/** Returns the end points and control points of `outline`. */
+export function listOutlinePoints(outline: Outline): [x: number, y: number][] {
+  const points: [number, number][] = [];
+  let index = 0;
+  while (index < outline.length) {
+    const pointCount = COMMAND_POINT_COUNTS[outline[index++] ?? PathCommand.close] ?? 0;
+    for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
+      points.push([outline[index++] ?? 0, outline[index++] ?? 0]);
     }
   }
+  return points;
+}
+
+/** Returns the bounds of the end points and control points of `outlines`. */
+export function getOutlineBounds(outlines: readonly Outline[]): Bounds {
+  const points = outlines.flatMap(listOutlinePoints);
+  const xs = points.map(([x]) => x);
+  const ys = points.map(([, y]) => y);
   return {
     minX: Math.min(...xs),
     minY: Math.min(...ys),

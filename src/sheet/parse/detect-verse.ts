@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { listHanCharacters } from '@/pinyin/han-characters';
+import { countHanCharacters } from '@/pinyin/han-characters';
 
 /** Han characters. A longer line is prose, or does not fit a row of the default cell size. */
 const MAX_VERSE_LINE_LENGTH = 12;
@@ -8,10 +8,6 @@ const MIN_MEDIAN_LINE_LENGTH = 3;
 const MIN_POEM_CLAUSE_COUNT = 4;
 const REGULAR_CLAUSE_LENGTHS = [5, 7];
 const CLAUSE = /[^，。？！；\n ]+[，。？！；]?/g;
-
-function countHanCharacters(text: string): number {
-  return listHanCharacters(text).length;
-}
 
 function listClauses(text: string): string[] {
   return text.match(CLAUSE) ?? [];

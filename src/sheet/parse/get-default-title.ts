@@ -1,6 +1,6 @@
 import { takeWhile } from 'es-toolkit';
 
-import { listHanCharacters } from '@/pinyin/han-characters';
+import { countHanCharacters, listHanCharacters } from '@/pinyin/han-characters';
 
 import type { TextContent } from './parse-text';
 
@@ -21,7 +21,7 @@ function getWordListTitle(words: readonly string[][]): string | null {
 function getHanTitle(text: string): string {
   const [firstClause = ''] = text
     .split(/[，。；：？！\n]/)
-    .filter((clause) => listHanCharacters(clause).length > 1);
+    .filter((clause) => countHanCharacters(clause) > 1);
   const words = firstClause
     .split(/[ 、]/)
     .map((word) => listHanCharacters(word))

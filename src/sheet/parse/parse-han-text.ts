@@ -1,4 +1,4 @@
-import { isHanCharacter, listHanCharacters } from '@/pinyin/han-characters';
+import { countHanCharacters, isHanCharacter, listHanCharacters } from '@/pinyin/han-characters';
 
 import type { HanContent } from '../sheet-content';
 import { convertPunctuation, isPunctuation } from './convert-punctuation';
@@ -21,7 +21,7 @@ export function parseHanText(
   );
   const hanText = convertPunctuation(kept.text)
     .split('\n')
-    .filter((line) => listHanCharacters(line).length > 0)
+    .filter((line) => countHanCharacters(line) > 0)
     .map((line) => line.trim())
     .join('\n');
   const readings = listHanCharacters(hanText).map(() => '');

@@ -1,3 +1,4 @@
+import { HAN_CHARACTERS } from '@/pinyin/han-characters';
 import { MAX_TEXT_LENGTH } from '../sheet';
 import type { PenControlContent, SheetContent } from '../sheet-content';
 import { countTextLength } from './count-text-length';
@@ -26,7 +27,7 @@ export function parseText(kind: TextKind, text: string): ParseResult<TextContent
     case 'han':
       return parseHanText(normalizedText, new Set());
     case 'pinyin':
-      return parsePinyinText(normalizedText.replace(/\p{Script=Han}/gu, PLACEHOLDER_SYLLABLE));
+      return parsePinyinText(normalizedText.replace(HAN_CHARACTERS, PLACEHOLDER_SYLLABLE));
     case 'english':
       return parseEnglishText(normalizedText);
     case 'numbers':

@@ -179,7 +179,7 @@ test.each([
 test('a dictation whose title holds an answer says that it prints another title', async () => {
   await openNewSheet({ title: '两只鸟', layout: { ...DEFAULT_LAYOUT, exercise: 'dictation' } });
 
-  pressControl('Layout', 'tab');
+  await pressControl('tab', 'Layout');
 
   expect(screen.getByText(/^The title holds an answer/)).toBeOnTheScreen();
 });

@@ -9,8 +9,7 @@ import type { Page } from '@/sheet/page/page';
 import { PAPER_SIZES } from '@/sheet/page/page-frame';
 import type { Pagination } from '@/sheet/page/paginate-sheet';
 import { ScrollContent } from '@/ui/scroll-content';
-
-import type { Size } from './zoom';
+import type { Size } from '@/ui/use-layout-size';
 
 /** Minimum space above and below a page, in points. */
 const VERTICAL_MARGIN = 10;

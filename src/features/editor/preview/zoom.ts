@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/ui/use-layout-size';
 
 /** In points, measured from the centre of the viewport. */
 interface Offset {

@@ -1,5 +1,4 @@
-import { outlineToSvgPath } from '@/render/outline-to-svg-path';
-import { EM_UNITS, type Outline } from '@/sheet/glyph';
+import { EM_UNITS } from '@/sheet/glyph';
 import type { Point, Polyline } from '@/strokes/polyline';
 
 /** Space between the em box and each edge of the board, in em-box units. */
@@ -17,8 +16,4 @@ export function toEmPoint(x: number, y: number, boardSize: number): Point {
 export function polylineToSvgPath(polyline: Polyline): string {
   'worklet';
   return `M${polyline.map(([x, y]) => `${Math.round(x)} ${Math.round(y)}`).join('L')}l0 0`;
-}
-
-export function strokesToSvgPath(strokes: readonly Outline[]): string {
-  return strokes.map(outlineToSvgPath).join('');
 }

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { GridLines } from '@/components/grid-lines';
+import { strokesToSvgPath } from '@/render/outline-to-svg-path';
 import { CELL_UNITS } from '@/sheet/geometry/grid-outlines';
 import type { Outline } from '@/sheet/glyph';
 import { useColors, type ColorName } from '@/ui/use-colors';
 
-import { BOARD_MARGIN, BOARD_UNITS, strokesToSvgPath } from './board-geometry';
+import { BOARD_MARGIN, BOARD_UNITS } from './board-geometry';
 import { BoardLayer } from './board-layer';
 
 const GRID_TRANSFORM = `translate(${-BOARD_MARGIN} ${-BOARD_MARGIN}) scale(${BOARD_UNITS / CELL_UNITS})`;

@@ -1,5 +1,5 @@
-import { COMMAND_POINT_COUNTS } from '@/sheet/geometry/outline';
-import { PathCommand, type Outline } from '@/sheet/glyph';
+import { listOutlinePoints } from '@/sheet/geometry/outline';
+import type { Outline } from '@/sheet/glyph';
 import {
   getDistance,
   getLength,
@@ -20,19 +20,6 @@ interface Brush {
   points: Polyline;
   length: number;
   width: number;
-}
-
-/** Returns the end points and control points of `outline`. */
-function listOutlinePoints(outline: Outline): Point[] {
-  const points: Point[] = [];
-  let index = 0;
-  while (index < outline.length) {
-    const pointCount = COMMAND_POINT_COUNTS[outline[index++] ?? PathCommand.close] ?? 0;
-    for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
-      points.push([outline[index++] ?? 0, outline[index++] ?? 0]);
-    }
-  }
-  return points;
 }
 
 /** Returns the point at `distance` before the start of `median`. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getLessonTitle, listLessonCharacters } from '@/content/lesson-content';
+import { listLessonCharacters } from '@/content/lesson-content';
 import { getLesson, type TextbookLesson } from '@/content/lessons';
 import { useContentQuery } from '@/queries/use-content-query';
 import { useCurrentLesson } from '@/queries/use-current-lesson';
@@ -23,7 +23,7 @@ export function useLessonSections(): CharacterSection[] | undefined {
 
   function createSection(lesson: TextbookLesson, key: 'lesson' | 'nextLesson'): CharacterSection {
     return {
-      title: t(`search.${key}`, { title: getLessonTitle(lesson) }),
+      title: t(`search.${key}`, { title: lesson.title }),
       matches: listLessonCharacters(lesson).write.map(({ text, pinyin }) => ({
         character: text,
         pinyin,

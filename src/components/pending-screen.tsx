@@ -5,10 +5,15 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 
-/** The loading and error states of a screen whose title and footer depend on `query`. */
-export function PendingScreen({ query }: { query: UseQueryResult }): ReactElement {
+interface PendingScreenProps {
+  query: UseQueryResult;
+  title?: string;
+}
+
+/** The loading and error states of a screen whose header and footer depend on `query`. */
+export function PendingScreen({ query, title }: PendingScreenProps): ReactElement {
   return (
-    <Screen header={<ScreenHeader title={null} />}>
+    <Screen header={<ScreenHeader title={title} />}>
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
