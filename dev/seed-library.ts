@@ -7,7 +7,7 @@ import { toCalendarDay } from '@/calendar/calendar-day';
 import { listHanCharacters } from '@/pinyin/han-characters';
 import type { CheckIn } from '@/storage/check-ins';
 import { checkIns, layouts, sheets, traceAttempts } from '@/storage/schema';
-import { buildSheetRows, type SheetRows } from '@/storage/sheets/save-sheet';
+import { buildSheetRows, type SheetTableRows } from '@/storage/sheets/save-sheet';
 import type { TraceAttempt } from '@/storage/trace-attempts';
 import type { Session, UserDatabase } from '@/storage/user-database';
 
@@ -51,7 +51,7 @@ export function seedLibrary(
   });
 }
 
-function buildSheet(index: number, now: Date): SheetRows {
+function buildSheet(index: number, now: Date): SheetTableRows {
   const sample = getCyclicElement(SAMPLE_SHEETS, index);
   const copyNumber = Math.floor(index / SAMPLE_SHEETS.length) + 1;
   const title = copyNumber === 1 ? sample.title : `${sample.title} ${copyNumber}`;

@@ -1,5 +1,5 @@
-import { getButton } from './support/app';
-import { getPreviewPage, selectOption } from './support/editor';
+import { getButton, selectOption } from './support/app';
+import { getPreviewPage } from './support/editor';
 import { expect, test } from './support/test';
 
 test('pinyin with tone numbers reaches the preview with tone marks', async ({ page }) => {

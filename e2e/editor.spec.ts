@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 
 import { listCellSizesMm, listTexts, readPdf } from '../test/read-pdf';
-import { getButton, openTab, receiveDownload } from './support/app';
+import { getButton, navigateBack, openTab, receiveDownload, selectOption } from './support/app';
 import {
   exportPdf,
   getPreviewPage,
@@ -10,7 +10,6 @@ import {
   readPreviewCells,
   readPreviewMarks,
   saveSheet,
-  selectOption,
 } from './support/editor';
 import { expect, test } from './support/test';
 import { openLessonInEditor } from './support/textbook';
@@ -39,7 +38,7 @@ test('acceptance 2: a saved sheet appears in the Library with the lesson title',
   await getButton(page, 'Next').click();
 
   await saveSheet(page);
-  for (let screenCount = 3; screenCount > 0; screenCount--) await getButton(page, 'Back').click();
+  await navigateBack(page, 3);
   await openTab(page, 'Library');
 
   await expect(page).toHaveURL(/\/library/);

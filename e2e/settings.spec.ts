@@ -1,16 +1,15 @@
-import { getButton, openTab } from './support/app';
+import { getButton, openTab, selectOption } from './support/app';
 import { expect, test } from './support/test';
 
-async function chooseOption(page, name) {
-  const option = page.getByRole('radio', { name, exact: true });
-  await option.click();
-  await expect(option).toBeChecked();
+async function selectStoredOption(page, name) {
+  await selectOption(page, name);
+  await expect(page.getByRole('radio', { name, exact: true })).toBeChecked();
 }
 
 test('changed defaults survive a restart and reach a new sheet', async ({ page }) => {
   await page.goto('/settings');
-  await chooseOption(page, 'Rice');
-  await chooseOption(page, 'Song');
+  await selectStoredOption(page, 'Rice');
+  await selectStoredOption(page, 'Song');
 
   await page.goto('/free-text');
   await page.getByLabel('Text to practise').fill('永');
@@ -23,7 +22,7 @@ test('changed defaults survive a restart and reach a new sheet', async ({ page }
 test('a language override applies at once and survives a restart', async ({ page }) => {
   await page.goto('/settings');
 
-  await chooseOption(page, '简体中文');
+  await selectStoredOption(page, '简体中文');
   await expect(page.getByRole('tab', { name: '设置' })).toBeVisible();
   await page.reload();
 

@@ -1,4 +1,4 @@
-import { getButton } from './support/app';
+import { getButton, navigateBack } from './support/app';
 import { createTouchscreen, getMedians } from './support/strokes';
 import { expect, test } from './support/test';
 
@@ -93,7 +93,7 @@ test('acceptance 7: the first stroke in the wrong direction flashes red and coun
 }) => {
   const { touchscreen, medians } = await openTrace(page, '永');
 
-  await Promise.all([waitForOpaqueFlash(page), touchscreen.draw([...medians[0]].reverse())]);
+  await Promise.all([waitForOpaqueFlash(page), touchscreen.drawStrokes([...medians[0]].reverse())]);
 
   await expect(page.getByTestId('miss-flash').locator('path')).toHaveAttribute('stroke', RED);
   await expect(page.getByText('1 miss', { exact: true })).toBeVisible();
@@ -110,11 +110,11 @@ test('永, found by pinyin and traced to the end, is in the Practice log once', 
   await getButton(page, 'Trace').click();
   const medians = await getMedians('永');
 
-  await (await createTouchscreen(page)).draw(medians[0], [[500, 500]], ...medians.slice(1));
+  await (await createTouchscreen(page)).drawStrokes(medians[0], [[500, 500]], ...medians.slice(1));
 
   await expect(page.getByText('4 of 5 strokes correct')).toBeVisible();
   await expect(page.getByText('Take another look at stroke 2.')).toBeVisible();
-  for (let screenCount = 0; screenCount < 3; screenCount++) await getButton(page, 'Back').click();
+  await navigateBack(page, 3);
   await expect(getButton(page, /^永, 4 \/ 5 .*1 try/)).toBeVisible();
 });
 
@@ -124,10 +124,10 @@ test('three strokes in the wrong order show the hint and allow a skip, on a smal
   await page.setViewportSize({ width: 320, height: 568 });
   const { touchscreen, medians } = await openTrace(page, '青');
 
-  await touchscreen.draw(medians[1], medians[1]);
+  await touchscreen.drawStrokes(medians[1], medians[1]);
   await expect(page.getByText('Wrong order')).toBeVisible();
   await expect(getButton(page, 'Skip')).toBeDisabled();
-  await touchscreen.draw(medians[1]);
+  await touchscreen.drawStrokes(medians[1]);
   await expect(page.getByTestId('stroke-hint')).toBeVisible();
   await expect(page.getByLabel('Tracing canvas for 青')).toBeInViewport({ ratio: 1 });
   await getButton(page, 'Skip').click();
@@ -139,20 +139,20 @@ test('three strokes in the wrong order show the hint and allow a skip, on a smal
 test('a cancelled touch, a second finger and a resting palm are not misses', async ({ page }) => {
   const { touchscreen, medians } = await openTrace(page, '永');
 
-  await touchscreen.press(medians[3]);
-  await touchscreen.cancel();
+  await touchscreen.startTouch(medians[3]);
+  await touchscreen.cancelTouches();
   await expect(page.getByTestId('ink')).toHaveAttribute('d', '');
 
-  await touchscreen.press(medians[0].slice(0, 2));
-  await touchscreen.press(PALM, 1);
-  await touchscreen.release(1);
-  await touchscreen.move(medians[0].slice(2));
-  await touchscreen.release();
+  await touchscreen.startTouch(medians[0].slice(0, 2));
+  await touchscreen.startTouch(PALM, 1);
+  await touchscreen.endTouch(1);
+  await touchscreen.moveTouch(medians[0].slice(2));
+  await touchscreen.endTouch();
 
-  await touchscreen.press(PALM, 1);
-  await touchscreen.draw(medians[1]);
-  await touchscreen.release(1);
-  await touchscreen.draw(medians[2]);
+  await touchscreen.startTouch(PALM, 1);
+  await touchscreen.drawStrokes(medians[1]);
+  await touchscreen.endTouch(1);
+  await touchscreen.drawStrokes(medians[2]);
 
   await expect(getCounter(page)).toHaveText('4/5 strokes');
   await expect(page.getByText('0 misses')).toBeVisible();

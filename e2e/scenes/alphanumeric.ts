@@ -1,4 +1,4 @@
-import { selectOption } from '../support/editor';
+import { selectOption } from '../support/app';
 
 export default {
   empty: async (page, t) => {

@@ -1,5 +1,4 @@
-import { getButton, openTab } from '../support/app';
-import { selectOption } from '../support/editor';
+import { getButton, openTab, selectOption } from '../support/app';
 
 /** Indexes into the sample sheets of `dev/sample-sheets.ts`. */
 const LESSON_INDEX = 0;

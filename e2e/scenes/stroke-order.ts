@@ -1,7 +1,7 @@
 import { getButton, receiveDownload } from '../support/app';
 import { createTouchscreen, getMedians } from '../support/strokes';
 
-async function searchFor(page, text) {
+async function enterQuery(page, text) {
   await page.goto('/stroke-order');
   await page.getByRole('searchbox').fill(text);
 }
@@ -19,11 +19,11 @@ export default {
     await page.getByText(t('strokeOrder:search.nextLesson', { title: '' })).waitFor();
   },
   'pinyin-results': async (page) => {
-    await searchFor(page, 'zhuang');
+    await enterQuery(page, 'zhuang');
     await getButton(page, '装 zhuāng').waitFor();
   },
   'no-results': async (page, t) => {
-    await searchFor(page, '123');
+    await enterQuery(page, '123');
     await page.getByText(t('strokeOrder:search.none')).waitFor();
   },
   demonstration: async (page, t) => {
@@ -43,18 +43,18 @@ export default {
     const [first, second, third] = await getMedians('永');
     const reversed = [...third].reverse();
     await page.goto('/trace?character=永');
-    await (await createTouchscreen(page)).draw(first, second, reversed, reversed, reversed);
+    await (await createTouchscreen(page)).drawStrokes(first, second, reversed, reversed, reversed);
     await page.getByText(t('strokeOrder:trace.hint')).waitFor();
   },
   'trace-result': async (page, t) => {
     const medians = await getMedians('永');
     await page.goto('/trace?character=永&characters=永远');
-    await (await createTouchscreen(page)).draw(medians[0], medians[2], ...medians.slice(1));
+    await (await createTouchscreen(page)).drawStrokes(medians[0], medians[2], ...medians.slice(1));
     await page.getByText(t('strokeOrder:result.good')).waitFor();
   },
   'trace-save-failed': async (page, t) => {
     await page.goto('/trace?character=一&faults=userWrite');
-    await (await createTouchscreen(page)).draw(...(await getMedians('一')));
+    await (await createTouchscreen(page)).drawStrokes(...(await getMedians('一')));
     await page.getByText(t('strokeOrder:result.saveFailed')).waitFor();
   },
 };

@@ -29,3 +29,11 @@ export async function receiveDownload(page, startExport) {
 export function startClock(page) {
   return page.clock.setSystemTime(new Date(2027, 0, 11, 12));
 }
+
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function navigateBack(page, screenCount) {
+  for (let index = 0; index < screenCount; index++) await getButton(page, 'Back').click();
+}

@@ -45,10 +45,6 @@ export async function readModelText(page) {
   return cells.flatMap(({ role, text }) => (role === 'model' ? text : [])).join('');
 }
 
-export function selectOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 export async function saveSheet(page) {
   await getButton(page, 'Save').click();
   await expect(page.getByText('Saved to Library')).toBeVisible();

@@ -33,31 +33,31 @@ export async function createTouchscreen(page) {
   }
 
   /** Puts finger `id` on the first of `points`, and moves it along the others. */
-  async function press(points, id = 0) {
+  async function startTouch(points, id = 0) {
     await updateTouch('touchStart', id, points[0]);
-    await move(points.slice(1), id);
+    await moveTouch(points.slice(1), id);
   }
 
-  async function move(points, id = 0) {
+  async function moveTouch(points, id = 0) {
     for (const point of points) await updateTouch('touchMove', id, point);
   }
 
-  async function release(id = 0) {
+  async function endTouch(id = 0) {
     await dispatchTouch('touchEnd', [touches.get(id)]);
     touches.delete(id);
   }
 
-  async function cancel() {
+  async function cancelTouches() {
     await dispatchTouch('touchCancel', []);
     touches.clear();
   }
 
-  async function draw(...strokes) {
+  async function drawStrokes(...strokes) {
     for (const points of strokes) {
-      await press(points);
-      await release();
+      await startTouch(points);
+      await endTouch();
     }
   }
 
-  return { press, move, release, cancel, draw };
+  return { startTouch, moveTouch, endTouch, cancelTouches, drawStrokes };
 }

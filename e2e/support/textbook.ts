@@ -1,4 +1,4 @@
-import { getButton } from './app';
+import { getButton, selectOption } from './app';
 
 /** Grade 2, semester 1, unit 1, lesson 1: 小蝌蚪找妈妈, whose write characters are 两条哪宽那短孩成. */
 const DEFAULT_LESSON_ID = '2024-g2-s1-u1-reading-1';
@@ -18,6 +18,6 @@ export async function openLessonInEditor(page) {
 
 /** Chooses a volume on the Textbook screen, in English. */
 export async function selectVolume(page, grade, semester) {
-  await page.getByRole('radio', { name: `Grade ${grade}` }).click();
-  await page.getByRole('radio', { name: `Semester ${semester}` }).click();
+  await selectOption(page, `Grade ${grade}`);
+  await selectOption(page, `Semester ${semester}`);
 }

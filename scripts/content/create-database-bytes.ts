@@ -11,7 +11,8 @@ import { insertHanGlyphs } from './tables/insert-han-glyphs';
 import { insertLatinGlyphs } from './tables/insert-latin-glyphs';
 import { insertLessons } from './tables/insert-lessons';
 import { insertLicences } from './tables/insert-licences';
-import { insertPhrases, insertSimplifiedForms } from './tables/insert-phrases';
+import { insertPhrases } from './tables/insert-phrases';
+import { insertSimplifiedForms } from './tables/insert-simplified-forms';
 import { insertStrokeOrders } from './tables/insert-stroke-orders';
 import { insertVolumes } from './tables/insert-volumes';
 

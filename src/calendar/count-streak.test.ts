@@ -13,7 +13,7 @@ test.each([
   ['a gap before the run', ['2026-12-29', '2026-12-30', '2027-01-01', '2027-01-02'], 2],
   ['tomorrow after a gap', ['2026-12-31', '2027-01-01', '2027-01-03'], 2],
   ['a day far in the future', ['2027-01-02', '2030-01-01'], 1],
-])('the streak on 2027-01-02 with %s', (_case, days, expected) => {
+])('the streak on 2027-01-02 with %s, %j, is %i', (_case, days, expected) => {
   expect(countStreak(days, '2027-01-02')).toBe(expected);
 });
 

@@ -7,7 +7,7 @@ import type { GridType } from '@/sheet/layout';
 import { useColors, type ColorName } from '@/ui/use-colors';
 
 import { CellRow, getGlyphTransform } from './cell-row';
-import { glyphToSvgPath } from './glyph-to-svg-path';
+import { formatGlyphPath } from './format-glyph-path';
 
 interface CharacterCellsProps {
   /** One character a cell. A space leaves its cell empty. */
@@ -45,7 +45,7 @@ export const CharacterCells = memo(function CharacterCells({
         {characters.map((character, index) => (
           <Path
             key={index}
-            d={glyphToSvgPath(glyphs?.get(character))}
+            d={formatGlyphPath(glyphs?.get(character))}
             fill={colors[tones[index] ?? 'text']}
             transform={getGlyphTransform(index)}
           />

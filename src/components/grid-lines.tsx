@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { outlineToSvgPath, translatedOutlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatSvgPath, formatTranslatedSvgPath } from '@/render/format-svg-path';
 import {
   CELL_UNITS,
   getBorderOutline,
@@ -33,7 +33,7 @@ export function GridLines({
   const lineWidth = CELL_UNITS / cellSize;
   const { guides } = getGridCellOutlines(gridType);
   const guidePath = range(cellCount)
-    .map((index) => translatedOutlineToSvgPath(guides, index * CELL_UNITS, 0))
+    .map((index) => formatTranslatedSvgPath(guides, index * CELL_UNITS, 0))
     .join('');
   return (
     <>
@@ -47,7 +47,7 @@ export function GridLines({
       />
       {hasBorder && gridType !== 'blank' && (
         <Path
-          d={outlineToSvgPath(getBorderOutline(cellCount, true))}
+          d={formatSvgPath(getBorderOutline(cellCount, true))}
           fill="none"
           stroke={color}
           strokeWidth={lineWidth}

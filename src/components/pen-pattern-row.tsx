@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { translatedOutlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatTranslatedSvgPath } from '@/render/format-svg-path';
 import { CELL_UNITS } from '@/sheet/geometry/grid-outlines';
 import { getPenPatternOutline } from '@/sheet/geometry/pen-patterns';
 import type { PenPatternId } from '@/sheet/sheet-content';
@@ -36,7 +36,7 @@ export function PenPatternRow({
         {range(cellCount).map((index) => (
           <Path
             key={index}
-            d={translatedOutlineToSvgPath(outline, index * CELL_UNITS, 0)}
+            d={formatTranslatedSvgPath(outline, index * CELL_UNITS, 0)}
             fill="none"
             stroke={index === 0 ? colors.text : colors.strokeActive}
             strokeOpacity={1 - index / cellCount}

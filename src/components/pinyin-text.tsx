@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLatinFaces } from '@/queries/use-latin-faces';
-import { translatedOutlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatTranslatedSvgPath } from '@/render/format-svg-path';
 import { EM_UNITS } from '@/sheet/glyph';
-import type { Tone } from '@/ui/text';
+import type { TextTone } from '@/ui/text';
 import { useColors } from '@/ui/use-colors';
 
 /** Extent above and below the baseline in em units, with room for the tone mark of ǚ. */
@@ -16,7 +16,7 @@ interface PinyinTextProps {
   text: string;
   /** Font size in points. */
   size: number;
-  tone?: Tone;
+  tone?: TextTone;
 }
 
 /** Pinyin in the school letter forms, which system fonts lack. It shrinks to fit its parent. */
@@ -32,7 +32,7 @@ export const PinyinText = memo(function PinyinText({
   for (const letter of text) {
     const glyph = face?.glyphs.get(letter);
     if (!glyph) continue;
-    path += translatedOutlineToSvgPath(glyph.outline, width, ASCENT);
+    path += formatTranslatedSvgPath(glyph.outline, width, ASCENT);
     width += glyph.advanceWidth;
   }
   const scale = size / EM_UNITS;

@@ -5,16 +5,16 @@ import Svg, { Path } from 'react-native-svg';
 import { useHanGlyphs } from '@/queries/use-han-glyphs';
 import { EM_UNITS } from '@/sheet/glyph';
 import type { FontFamily } from '@/sheet/layout';
-import { Text, type Tone } from '@/ui/text';
+import { Text, type TextTone } from '@/ui/text';
 import { useColors } from '@/ui/use-colors';
 
-import { glyphToSvgPath } from './glyph-to-svg-path';
+import { formatGlyphPath } from './format-glyph-path';
 
 interface ScriptTextProps {
   text: string;
   /** Side of the em box, in points. */
   size: number;
-  tone?: Tone;
+  tone?: TextTone;
   fontFamily?: FontFamily;
   role?: 'img' | 'heading';
 }
@@ -48,7 +48,7 @@ export const ScriptText = memo(function ScriptText({
     );
   }
   const path = characters
-    .map((character, index) => glyphToSvgPath(glyphs?.get(character), index * ADVANCE_WIDTH))
+    .map((character, index) => formatGlyphPath(glyphs?.get(character), index * ADVANCE_WIDTH))
     .join('');
   return (
     <View

@@ -6,7 +6,7 @@ import { useHanGlyphs } from '@/queries/use-han-glyphs';
 import { EM_UNITS } from '@/sheet/glyph';
 import { useColors } from '@/ui/use-colors';
 
-import { glyphToSvgPath } from './glyph-to-svg-path';
+import { formatGlyphPath } from './format-glyph-path';
 
 const CHARACTER = '习';
 /** In em units, like the two constants below. */
@@ -23,7 +23,7 @@ export function Seal({ size }: { size: number }): ReactElement {
       <Svg width={size} height={size} viewBox={`0 0 ${FACE_SIZE} ${FACE_SIZE}`}>
         <Rect width={FACE_SIZE} height={FACE_SIZE} rx={CORNER_RADIUS} fill={colors.accent} />
         <Path
-          d={glyphToSvgPath(glyphs?.get(CHARACTER), MARGIN, MARGIN)}
+          d={formatGlyphPath(glyphs?.get(CHARACTER), MARGIN, MARGIN)}
           fill={colors.onAccent}
           stroke={colors.onAccent}
           strokeWidth={16}

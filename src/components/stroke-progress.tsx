@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { strokesToSvgPath } from '@/render/outline-to-svg-path';
+import { formatStrokesPath } from '@/render/format-svg-path';
 import type { Outline } from '@/sheet/glyph';
 import { useColors } from '@/ui/use-colors';
 
@@ -16,10 +16,10 @@ export function StrokeProgress({ strokes, strokeIndex }: StrokeProgressProps): R
   const nextIndex = strokeIndex + 1;
   return (
     <>
-      <Path d={strokesToSvgPath(strokes.slice(nextIndex))} fill={colors.strokePlaceholder} />
-      <Path d={strokesToSvgPath(strokes.slice(0, strokeIndex))} fill={colors.text} />
+      <Path d={formatStrokesPath(strokes.slice(nextIndex))} fill={colors.strokePlaceholder} />
+      <Path d={formatStrokesPath(strokes.slice(0, strokeIndex))} fill={colors.text} />
       <Path
-        d={strokesToSvgPath(strokes.slice(strokeIndex, nextIndex))}
+        d={formatStrokesPath(strokes.slice(strokeIndex, nextIndex))}
         fill={colors.strokeActive}
       />
     </>

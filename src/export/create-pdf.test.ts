@@ -7,13 +7,13 @@ import { buildText, defineSheet, getContentDatabase, loadAllPages } from '../../
 
 const YONG = defineSheet(buildText('永', 'yǒng'));
 
-async function exportAndRead(sheets, title = '练习') {
+async function exportPdf(sheets, title = '练习') {
   const { bytes } = await createPdf(await getContentDatabase(), sheets, { title });
   return readPdf(bytes);
 }
 
 test('a one-page sheet is one A4 page that printers do not scale', async () => {
-  const pdf = await exportAndRead([YONG]);
+  const pdf = await exportPdf([YONG]);
 
   expect(pdf).toMatchObject({
     printScaling: 'None',
@@ -22,7 +22,7 @@ test('a one-page sheet is one A4 page that printers do not scale', async () => {
 });
 
 test.each([12, 15, 20])('cells measure %d mm', async (cellSizeMm) => {
-  const { pages } = await exportAndRead([defineSheet(YONG.content, { cellSizeMm })]);
+  const { pages } = await exportPdf([defineSheet(YONG.content, { cellSizeMm })]);
 
   expect(listCellSizesMm(pages[0])).toEqual([cellSizeMm]);
 });
@@ -30,7 +30,7 @@ test.each([12, 15, 20])('cells measure %d mm', async (cellSizeMm) => {
 test('three spiral rows have no grid line', async () => {
   const sheet = defineSheet({ kind: 'penControl', patternIds: ['spiral'], rowsPerPattern: 3 });
 
-  const [page] = (await exportAndRead([sheet])).pages;
+  const [page] = (await exportPdf([sheet])).pages;
 
   expect(listTexts(page, 'model')).toEqual(['spiral', 'spiral', 'spiral']);
   expect([...listTexts(page, 'border'), ...listTexts(page, 'guide')]).toEqual([]);
@@ -39,7 +39,7 @@ test('three spiral rows have no grid line', async () => {
 test('a batch keeps the order of its sheets and the paper of each', async () => {
   const sheets = [defineSheet(buildText('一二三四五六七八九十百'), { paper: 'Letter' }), YONG];
 
-  const { pages } = await exportAndRead(sheets);
+  const { pages } = await exportPdf(sheets);
 
   expect(
     pages.map((page) => [page.widthPt, page.heightPt, listTexts(page, 'model').join('')]),
@@ -82,18 +82,19 @@ test('progress is reported after each page', async () => {
 test.each(['a/b: <c> 100% "x" (1)\\', '字帖 😀 )>> endobj', '永'.repeat(200)])(
   'the title %s stays text',
   async (title) => {
-    const pdf = await exportAndRead([{ ...YONG, title }], title);
+    const pdf = await exportPdf([{ ...YONG, title }], title);
 
     expect(pdf.title).toBe(title);
   },
 );
 
 test('any sheet exports the pages and marks of its preview', async () => {
-  const summarize = ({ marks }) => marks.map(({ role, text, color }) => role + text + color).join();
+  const describePage = ({ marks }) =>
+    marks.map(({ role, text, color }) => role + text + color).join();
   const property = fc.asyncProperty(sheetArbitrary, async (sheet) => {
-    const { pages } = await exportAndRead([sheet]);
+    const { pages } = await exportPdf([sheet]);
 
-    expect(pages.map(summarize)).toEqual((await loadAllPages(sheet)).map(summarize));
+    expect(pages.map(describePage)).toEqual((await loadAllPages(sheet)).map(describePage));
   });
 
   await fc.assert(property, { seed: 1, numRuns: 25 });

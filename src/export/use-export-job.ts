@@ -31,7 +31,7 @@ export function useExportJob(): ExportJob {
   const [progress, setProgress] = useState<PdfProgress | null>(null);
   const isLocked = useRef(false);
 
-  function reportError(error: unknown): void {
+  function showErrorToast(error: unknown): void {
     const message = error instanceof ExportError ? error.message : t('export.writeFailed');
     showToast({ variant: 'error', message });
   }
@@ -43,7 +43,7 @@ export function useExportJob(): ExportJob {
       if (isLocked.current) return;
       isLocked.current = true;
       setRunningAction(action);
-      const completion = task(setProgress).catch(reportError);
+      const completion = task(setProgress).catch(showErrorToast);
       void Promise.all([completion, delay(MIN_JOB_DURATION_MS)]).then(() => {
         isLocked.current = false;
         setRunningAction(null);

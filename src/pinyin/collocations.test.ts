@@ -12,8 +12,11 @@ test('the nearest word applies if no adjacent pattern occurs', () => {
   expect(findCollocationReading('背', '课文要_三遍再装进包')).toBe('bèi');
 });
 
-test('a pattern with $ applies only at the end of the clause', () => {
+test('a pattern with $ applies at the end of the clause', () => {
   expect(findCollocationReading('还', '没_')).toBe('huán');
+});
+
+test('a pattern with $ does not apply before the end of the clause', () => {
   expect(findCollocationReading('还', '没_好')).toBeNull();
 });
 

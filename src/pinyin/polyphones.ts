@@ -31,7 +31,7 @@ const CONTEXTUAL_READINGS = new Map([
   ['儿', [ERHUA_READING]],
 ]);
 
-function findInText(
+function findTextPolyphones(
   { text, readings }: AnnotatedText,
   wordIndex: number | null,
   characterReadings: Lexicon['characterReadings'],
@@ -59,8 +59,10 @@ export function findPolyphones(
   characterReadings: Lexicon['characterReadings'],
 ): PolyphoneOccurrence[] {
   return [
-    ...findInText(content, null, characterReadings),
-    ...content.words.flatMap((word, wordIndex) => findInText(word, wordIndex, characterReadings)),
+    ...findTextPolyphones(content, null, characterReadings),
+    ...content.words.flatMap((word, wordIndex) =>
+      findTextPolyphones(word, wordIndex, characterReadings),
+    ),
   ];
 }
 

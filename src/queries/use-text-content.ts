@@ -72,11 +72,11 @@ export function useTextContent(
     { keepsPreviousData: true, cacheTimeMs: 0 },
   );
   // Serves a submission before the query has finished, or after it has failed.
-  const submission = useMutation({
+  const submitMutation = useMutation({
     mutationFn: () => lookUpText(contentDatabase, input),
     onError: () => showToast({ variant: 'error', message: t('prepareFailed') }),
   });
-  const completeResult = [query.data, submission.data].find(
+  const completeResult = [query.data, submitMutation.data].find(
     (lookup) => lookup?.kind === kind && lookup.text === text,
   )?.result;
   const removedCharacters = completeResult
@@ -93,7 +93,7 @@ export function useTextContent(
   function submit(): void {
     Keyboard.dismiss();
     if (completeResult) submitResult(completeResult);
-    else submission.mutate(undefined, { onSuccess: ({ result }) => submitResult(result) });
+    else submitMutation.mutate(undefined, { onSuccess: ({ result }) => submitResult(result) });
   }
 
   return {
@@ -101,6 +101,6 @@ export function useTextContent(
     isComplete: completeResult !== undefined,
     removedCharacters,
     submit,
-    isSubmitting: submission.isPending,
+    isSubmitting: submitMutation.isPending,
   };
 }

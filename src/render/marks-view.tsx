@@ -4,7 +4,7 @@ import Svg, { Path, Rect, type PathProps } from 'react-native-svg';
 import { PAPER_COLOR } from '@/sheet/marks/palette';
 import type { Box, Mark } from '@/sheet/page/page';
 
-import { shapesToSvgPath } from './outline-to-svg-path';
+import { formatShapesPath } from './format-svg-path';
 
 interface MarksViewProps {
   marks: readonly Mark[];
@@ -36,7 +36,7 @@ function renderMark(mark: Mark, index: number): ReactElement {
     <Path
       key={index}
       testID={getTestId(mark)}
-      d={shapesToSvgPath(mark.shapes)}
+      d={formatShapesPath(mark.shapes)}
       transform={[mark.scaleX, 0, 0, mark.scaleY, mark.xMm, mark.yMm]}
       {...getPaintProps(mark)}
     />

@@ -13,7 +13,7 @@ export const SOURCE_TYPES = [
 ] as const;
 
 export const MAX_PAGE_COUNT = 60;
-/** Limit of typed text, in code points. */
+/** Limit of typed text, as measured by `countTextLength`. */
 export const MAX_TEXT_LENGTH = 2000;
 
 export type SourceType = (typeof SOURCE_TYPES)[number];

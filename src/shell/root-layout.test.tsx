@@ -10,8 +10,8 @@ import { getButton, pressButton, pressControl } from '../../test/screens/actions
 import { setUpApp } from '../../test/screens/set-up-app';
 
 const LESSON_URL = '/textbook/2024-g2-s1-u1-reading-1';
-const PARTIAL_FAILURE = 'Some content is missing';
-const SCREEN_FAILURE = 'Could not load this';
+const PARTIAL_FAILURE_MESSAGE = 'Some content is missing';
+const SCREEN_FAILURE_MESSAGE = 'Could not load this';
 
 let services;
 let database;
@@ -53,20 +53,20 @@ describe('a failed read', () => {
   ])('of %s is reported, and a retry loads the screen', async (url, databaseName, pattern) => {
     await failQueries(databaseName, pattern);
     renderApp(url, services);
-    await screen.findAllByText(SCREEN_FAILURE);
+    await screen.findAllByText(SCREEN_FAILURE_MESSAGE);
     querySpy.mockRestore();
 
     fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
 
-    await waitUntilAbsent(SCREEN_FAILURE);
+    await waitUntilAbsent(SCREEN_FAILURE_MESSAGE);
     await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
-    expect(screen.queryByText(SCREEN_FAILURE)).toBeNull();
+    expect(screen.queryByText(SCREEN_FAILURE_MESSAGE)).toBeNull();
   });
 
   test('of the Latin faces is reported, and a reload enables Next', async () => {
     await failQueries('Content', /latin/);
     renderApp(LESSON_URL, services);
-    await screen.findByText(PARTIAL_FAILURE);
+    await screen.findByText(PARTIAL_FAILURE_MESSAGE);
     querySpy.mockRestore();
 
     await pressButton('Reload');
@@ -80,13 +80,13 @@ describe('a failed read', () => {
 
     await pressButton('Reload');
 
-    expect(await screen.findByText(PARTIAL_FAILURE)).toBeOnTheScreen();
+    expect(await screen.findByText(PARTIAL_FAILURE_MESSAGE)).toBeOnTheScreen();
   });
 
   test("of today's check-in is reported on Home, and a reload shows the status", async () => {
     await failQueries('User', /from "check_ins"/);
     renderApp('/', services);
-    await screen.findByText(PARTIAL_FAILURE);
+    await screen.findByText(PARTIAL_FAILURE_MESSAGE);
     querySpy.mockRestore();
 
     await pressButton('Reload');

@@ -10,7 +10,7 @@ beforeEach(async () => {
   database = await createTestUserDatabase();
 });
 
-async function checkInOn(dates) {
+async function insertCheckIns(dates) {
   for (const date of dates) await upsertCheckIn(database, { ...CHECK_IN, date });
 }
 
@@ -62,7 +62,7 @@ test('a check-in that links a deleted sheet is saved without the link', async ()
 });
 
 test('a month lists only its own days, in order', async () => {
-  await checkInOn(['2027-01-31', '2026-12-31', '2027-02-01', '2027-01-01']);
+  await insertCheckIns(['2027-01-31', '2026-12-31', '2027-02-01', '2027-01-01']);
 
   expect(await listCheckIns(database, '2027-01')).toMatchObject([
     { date: '2027-01-01' },
@@ -71,7 +71,7 @@ test('a month lists only its own days, in order', async () => {
 });
 
 test('the streak counts consecutive days across months', async () => {
-  await checkInOn(['2026-12-29', '2026-12-31', '2027-01-01']);
+  await insertCheckIns(['2026-12-29', '2026-12-31', '2027-01-01']);
 
   expect(await getStreak(database, '2027-01-02')).toBe(2);
 });

@@ -41,11 +41,16 @@ test.each(['sheets', 'layouts', 'check_ins', 'trace_attempts'])('%s is emptied',
   expect(await connection.executeQuery(`SELECT * FROM ${table}`, [])).toEqual([]);
 });
 
-test('preferences are kept, and the history in the settings is removed', async () => {
+test('preferences are kept', async () => {
+  await clearUserData(database);
+
+  expect(await getSettings(database)).toMatchObject({ language: 'en' });
+});
+
+test('the history in the settings is removed', async () => {
   await clearUserData(database);
 
   expect(await getSettings(database)).toMatchObject({
-    language: 'en',
     lastLessonId: null,
     recentCharacters: [],
   });

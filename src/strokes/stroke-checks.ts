@@ -25,10 +25,10 @@ const MAX_SHAPE_ERROR = { ratio: 0.2, margin: 40 };
 /** A stroke of at least this fraction of the model's length is complete. Lower is more lenient. */
 export const COMPLETE_LENGTH_RATIO = 0.7;
 /**
- * Another model wins when its cost is below this fraction of the expected stroke's cost. A likely
+ * Another model is the closer match when its cost is below this fraction of the expected stroke's cost. A likely
  * mistake needs less evidence than an unlikely one. Lower is more lenient.
  */
-const WINNING_COST_RATIO = {
+const MAX_ALTERNATIVE_COST_RATIO = {
   laterStroke: 0.935,
   earlierStroke: 0.5,
   firstHalf: 0.59,
@@ -68,7 +68,7 @@ export function fitsModel(comparison: StrokeComparison): boolean {
   );
 }
 
-function hasWinningModel(
+function hasCloserModel(
   { drawn, cost }: StrokeComparison,
   models: readonly SampledStroke[],
   costRatio: number,
@@ -83,8 +83,8 @@ export function isIncomplete(expected: StrokeComparison): boolean {
   if (expected.drawn.length >= COMPLETE_LENGTH_RATIO * expected.model.length) return false;
   const { first, middle, last } = sampleHalves(expected.model.source);
   return (
-    hasWinningModel(expected, [first], WINNING_COST_RATIO.firstHalf) ||
-    hasWinningModel(expected, [middle, last], WINNING_COST_RATIO.otherHalf)
+    hasCloserModel(expected, [first], MAX_ALTERNATIVE_COST_RATIO.firstHalf) ||
+    hasCloserModel(expected, [middle, last], MAX_ALTERNATIVE_COST_RATIO.otherHalf)
   );
 }
 
@@ -94,7 +94,7 @@ export function isOutOfOrder(
   laterModels: readonly SampledStroke[],
 ): boolean {
   return (
-    hasWinningModel(expected, laterModels, WINNING_COST_RATIO.laterStroke) ||
-    hasWinningModel(expected, earlierModels, WINNING_COST_RATIO.earlierStroke)
+    hasCloserModel(expected, laterModels, MAX_ALTERNATIVE_COST_RATIO.laterStroke) ||
+    hasCloserModel(expected, earlierModels, MAX_ALTERNATIVE_COST_RATIO.earlierStroke)
   );
 }

@@ -3,7 +3,7 @@ import { sum } from 'es-toolkit';
 import type { MissReason } from './get-miss-reason';
 import type { StrokeVerdict } from './match-stroke';
 
-const MISSES_BEFORE_HINT = 3;
+const HINT_MISS_COUNT = 3;
 
 export interface TraceSession {
   /** The stroke to draw next. Equals the stroke count once the session is finished. */
@@ -35,7 +35,7 @@ export function isTraceFinished({ strokeIndex, missCounts }: TraceSession): bool
 
 /** While the hint is visible, the current stroke can also be skipped. */
 export function isHintVisible({ strokeIndex, missCounts }: TraceSession): boolean {
-  return (missCounts[strokeIndex] ?? 0) >= MISSES_BEFORE_HINT;
+  return (missCounts[strokeIndex] ?? 0) >= HINT_MISS_COUNT;
 }
 
 export function getTotalMissCount({ missCounts }: TraceSession): number {

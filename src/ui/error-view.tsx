@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './button';
-import { StatusIcon, StatusView } from './status-view';
+import { StatusIcon } from './status-icon';
+import { StatusView } from './status-view';
 
 interface ErrorViewProps {
   title: string;

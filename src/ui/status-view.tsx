@@ -1,8 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
 import { Text } from './text';
 
 interface StatusViewProps {
@@ -35,14 +33,6 @@ export function StatusView({
         )}
       </View>
       {children !== undefined && <View className="min-w-[200px] gap-2">{children}</View>}
-    </View>
-  );
-}
-
-export function StatusIcon({ icon }: { icon: LucideIcon }): ReactElement {
-  return (
-    <View className="h-[72px] w-[72px] -rotate-3 items-center justify-center rounded-2xl bg-accentMuted">
-      <Icon icon={icon} tone="accent" size={32} strokeWidth={1.6} />
     </View>
   );
 }

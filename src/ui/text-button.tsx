@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { Icon } from './icon';
-import { Text, type Tone } from './text';
+import { Text, type TextTone } from './text';
 import { Touchable } from './touchable';
 
 interface TextButtonProps {
@@ -10,7 +10,7 @@ interface TextButtonProps {
   /** Replaces `text` for a screen reader, where several buttons share one text. */
   label?: string;
   onPress: () => void;
-  tone?: Tone;
+  tone?: TextTone;
   trailingIcon?: LucideIcon;
   isDisabled?: boolean;
 }

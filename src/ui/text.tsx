@@ -22,11 +22,11 @@ const TONE_CLASSES = {
   background: 'text-background',
 } as const;
 
-export type Tone = keyof typeof TONE_CLASSES;
+export type TextTone = keyof typeof TONE_CLASSES;
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_CLASSES;
-  tone?: Tone;
+  tone?: TextTone;
   isBold?: boolean;
 }
 

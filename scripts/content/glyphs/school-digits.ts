@@ -58,18 +58,18 @@ function createStrokeContour(start: Point, end: Point): PathSegment[] {
     return [x + along * unitX - across * unitY, y + along * unitY + across * unitX];
   }
 
-  function createCap(centre: Point, direction: 1 | -1): PathSegment[] {
+  function createCap(center: Point, direction: 1 | -1): PathSegment[] {
     const control = direction * ARC_CONTROL;
     return [
       [
-        offsetPoint(centre, control, -direction),
-        offsetPoint(centre, direction, -control),
-        offsetPoint(centre, direction, 0),
+        offsetPoint(center, control, -direction),
+        offsetPoint(center, direction, -control),
+        offsetPoint(center, direction, 0),
       ],
       [
-        offsetPoint(centre, direction, control),
-        offsetPoint(centre, control, direction),
-        offsetPoint(centre, 0, direction),
+        offsetPoint(center, direction, control),
+        offsetPoint(center, control, direction),
+        offsetPoint(center, 0, direction),
       ],
     ].map((points) => ({ command: PathCommand.cubic, points }));
   }

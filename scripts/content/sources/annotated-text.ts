@@ -4,7 +4,7 @@ import { countHanCharacters, listHanCharacters } from '@/pinyin/han-characters';
 import { splitSyllables } from '@/pinyin/syllables';
 
 /** Text with one space-separated syllable per Han character. */
-interface AnnotatedText {
+interface TextWithPinyin {
   text: string;
   pinyin: string;
 }
@@ -18,6 +18,6 @@ export function hasSyllablePerCharacter(texts: string[], pinyins: string[]): boo
   );
 }
 
-export function pairSyllables({ text, pinyin }: AnnotatedText): [string, string][] {
+export function pairSyllables({ text, pinyin }: TextWithPinyin): [string, string][] {
   return zip(listHanCharacters(text), splitSyllables(pinyin));
 }

@@ -20,23 +20,23 @@ type HanGlyphRow = typeof hanGlyphs.$inferInsert;
 interface HanFont {
   fontPath: string;
   /** Height of the visual centre above the baseline, in em units. */
-  centreY: number;
+  centerY: number;
   /** Side of the font's em as a fraction of a cell, chosen so that the fonts look equally large. */
   emPerCell: number;
 }
 
 /** The `kai` font supplies only the characters that have no stroke data. */
 const HAN_FONTS: Record<FontFamily, HanFont> = {
-  kai: { fontPath: FONT_PATHS.wenKai, centreY: 364, emPerCell: 0.78 },
-  song: { fontPath: FONT_PATHS.notoSerif, centreY: 388, emPerCell: 0.76 },
-  hei: { fontPath: FONT_PATHS.notoSans, centreY: 388, emPerCell: 0.76 },
-  hand: { fontPath: FONT_PATHS.maShanZheng, centreY: 360, emPerCell: 0.86 },
+  kai: { fontPath: FONT_PATHS.wenKai, centerY: 364, emPerCell: 0.78 },
+  song: { fontPath: FONT_PATHS.notoSerif, centerY: 388, emPerCell: 0.76 },
+  hei: { fontPath: FONT_PATHS.notoSans, centerY: 388, emPerCell: 0.76 },
+  hand: { fontPath: FONT_PATHS.maShanZheng, centerY: 360, emPerCell: 0.86 },
 };
 
 const PUNCTUATION = [...'，。、；：？！“”‘’（）《》〈〉【】〔〕「」『』…—–～·．／－＿［］｛｝'];
 const OPENING_QUOTES = '“‘';
 const CLOSING_QUOTES = '”’';
-const EM_CENTRE = EM_UNITS / 2;
+const EM_CENTER = EM_UNITS / 2;
 
 function createStrokeOutline(svgPath: string): Outline {
   const contour = transformSegments(parseSvgPath(svgPath), ([x, y]) => [x, SOURCE_BASELINE_Y - y]);
@@ -48,22 +48,22 @@ function createStrokeOutline(svgPath: string): Outline {
  * except that a quotation mark lies against the text that it encloses.
  */
 function getOriginX(character: string, advanceWidth: number): number {
-  if (OPENING_QUOTES.includes(character)) return EM_CENTRE - advanceWidth;
-  if (CLOSING_QUOTES.includes(character)) return -EM_CENTRE;
+  if (OPENING_QUOTES.includes(character)) return EM_CENTER - advanceWidth;
+  if (CLOSING_QUOTES.includes(character)) return -EM_CENTER;
   return -advanceWidth / 2;
 }
 
 function createFontRows(
   fontFamily: FontFamily,
-  { fontPath, centreY, emPerCell }: HanFont,
+  { fontPath, centerY, emPerCell }: HanFont,
   characters: readonly string[],
 ): HanGlyphRow[] {
   const scale = emPerCell / HAN_EM_PER_CELL;
   return [...readFontGlyphs(fontPath, characters)].map(([character, { glyph, unitScale }]) => {
     const originX = getOriginX(character, glyph.advanceWidth * unitScale);
     const segments = transformSegments(getGlyphSegments(glyph), ([x, y]) => [
-      EM_CENTRE + (originX + x * unitScale) * scale,
-      EM_CENTRE - (y * unitScale - centreY) * scale,
+      EM_CENTER + (originX + x * unitScale) * scale,
+      EM_CENTER - (y * unitScale - centerY) * scale,
     ]);
     return { fontFamily, character, hasStrokeOrder: false, outlines: [createOutline(segments)] };
   });

@@ -12,10 +12,10 @@ import { UnavailableSheetScreen } from './unavailable-sheet-screen';
 export function SavedSheetEditor({ sheetId }: { sheetId: string }): ReactElement {
   const { t } = useTranslation('editor');
   const { userDatabase } = useDatabases();
-  const visitId = useId();
+  const mountId = useId();
   // Read once per visit: a cached result can be outdated, and a failed reread would drop the edits.
   const query = useQuery({
-    queryKey: ['openedSheet', sheetId, visitId],
+    queryKey: ['openedSheet', sheetId, mountId],
     queryFn: () => getSheet(userDatabase, sheetId),
     gcTime: 0,
   });

@@ -35,7 +35,7 @@ function EmptyState(): ReactElement {
   );
 }
 
-function SheetRow({ sheets, width }: { sheets: SheetSummary[]; width: number }): ReactElement {
+function ThumbnailRow({ sheets, width }: { sheets: SheetSummary[]; width: number }): ReactElement {
   const thumbnailWidth = Math.max(
     MIN_THUMBNAIL_WIDTH,
     Math.floor((width + GAP) / RECENT_SHEET_COUNT - GAP),
@@ -91,7 +91,7 @@ export function RecentSheets(): ReactElement {
         }
       />
       <QueryView query={query}>
-        {(sheets) => (hasSheets ? <SheetRow sheets={sheets} width={width} /> : <EmptyState />)}
+        {(sheets) => (hasSheets ? <ThumbnailRow sheets={sheets} width={width} /> : <EmptyState />)}
       </QueryView>
     </View>
   );

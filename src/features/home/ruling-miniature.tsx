@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLatinFaces } from '@/queries/use-latin-faces';
-import { outlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatSvgPath } from '@/render/format-svg-path';
 import { useColors } from '@/ui/use-colors';
 
 import type { MiniatureProps } from './miniatures';
@@ -33,7 +33,7 @@ export function RulingMiniature({ cellSize }: MiniatureProps): ReactElement {
         SAMPLES.map(({ letter, faceName, x, tone }) => (
           <Path
             key={letter}
-            d={outlineToSvgPath(faces[faceName].glyphs.get(letter)?.outline ?? [])}
+            d={formatSvgPath(faces[faceName].glyphs.get(letter)?.outline ?? [])}
             fill={colors[tone]}
             transform={`translate(${x} ${BASELINE_Y}) scale(${SPACE_HEIGHT / faces[faceName].xHeight})`}
           />

@@ -13,12 +13,16 @@ import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 
 import { NextLesson } from './next-lesson';
-import { VolumeFinished, VolumeInvitation } from './volume-prompts';
+import { VolumeFinishedPrompt, ChooseVolumePrompt } from './volume-prompts';
 
 function CardBody({ currentLesson }: { currentLesson: CurrentLesson | null }): ReactElement {
-  if (!currentLesson) return <VolumeInvitation />;
+  if (!currentLesson) return <ChooseVolumePrompt />;
   const { lesson, isVolumeFinished } = currentLesson;
-  return isVolumeFinished ? <VolumeFinished volume={lesson} /> : <NextLesson lesson={lesson} />;
+  return isVolumeFinished ? (
+    <VolumeFinishedPrompt volume={lesson} />
+  ) : (
+    <NextLesson lesson={lesson} />
+  );
 }
 
 export function TextbookCard(): ReactElement {

@@ -48,7 +48,7 @@ function openTextbook(): void {
   router.navigate('/textbook');
 }
 
-export function VolumeInvitation(): ReactElement {
+export function ChooseVolumePrompt(): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'textbook.invitation' });
   return (
     <Prompt title={t('title')} message={t('message')} motto="好好学习天天向上">
@@ -57,7 +57,7 @@ export function VolumeInvitation(): ReactElement {
   );
 }
 
-export function VolumeFinished({ volume }: { volume: VolumeKey }): ReactElement {
+export function VolumeFinishedPrompt({ volume }: { volume: VolumeKey }): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'textbook.finished' });
   const updateSettings = useUpdateSettings();
   const nextVolume = getNextVolume(volume);

@@ -24,15 +24,15 @@ export function LibraryScreen(): ReactElement {
   const selection = useSelection();
   const batchExport = useBatchExport(selection.sheets);
   // The result carries its filter, because it stays on screen while the next one loads.
-  const listing = useUserQuery(
+  const sheetsQuery = useUserQuery(
     ['library', filter],
     async (database) => ({ filter, sheets: await listSheetSummaries(database, filter) }),
     { keepsPreviousData: true, cacheTimeMs: 0 },
   );
   const isLibraryEmpty =
-    listing.data?.sheets.length === 0 &&
-    listing.data.filter.query === '' &&
-    listing.data.filter.sourceType === undefined;
+    sheetsQuery.data?.sheets.length === 0 &&
+    sheetsQuery.data.filter.query === '' &&
+    sheetsQuery.data.filter.sourceType === undefined;
 
   return (
     <Screen
@@ -43,8 +43,10 @@ export function LibraryScreen(): ReactElement {
         selection.isActive && <SelectionBar sheets={selection.sheets} batchExport={batchExport} />
       }
     >
-      {!isLibraryEmpty && !listing.isPending && <FilterBar filter={filter} onChange={setFilter} />}
-      <QueryView query={listing}>
+      {!isLibraryEmpty && !sheetsQuery.isPending && (
+        <FilterBar filter={filter} onChange={setFilter} />
+      )}
+      <QueryView query={sheetsQuery}>
         {(result) => {
           if (isLibraryEmpty) {
             return (

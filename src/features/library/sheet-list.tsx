@@ -9,7 +9,8 @@ import { Button } from '@/ui/button';
 import { CardRow } from '@/ui/card-row';
 import { LIST_KEYBOARD_PROPS } from '@/ui/list-keyboard-props';
 import { ScrollContent } from '@/ui/scroll-content';
-import { StatusIcon, StatusView } from '@/ui/status-view';
+import { StatusIcon } from '@/ui/status-icon';
+import { StatusView } from '@/ui/status-view';
 import { useContentPadding } from '@/ui/use-content-padding';
 
 import type { LibraryFilter } from './filter-bar';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { fitSize, FULL_REGION, moveCorner, moveRegion } from './crop-geometry';
 
 const IMAGE_SIZE = { width: 176, height: 352 };
-const CENTRE_REGION = { left: 0.25, top: 0.25, right: 0.75, bottom: 0.75 };
+const CENTER_REGION = { left: 0.25, top: 0.25, right: 0.75, bottom: 0.75 };
 const TOP_LEFT = { horizontalEdge: 'left', verticalEdge: 'top' };
 const BOTTOM_RIGHT = { horizontalEdge: 'right', verticalEdge: 'bottom' };
 
@@ -48,13 +48,13 @@ test.each([
 ])('a corner $behaviour', ({ corner, distance, expected }) => {
   const translation = { translationX: distance, translationY: distance };
 
-  expect(moveCorner(CENTRE_REGION, corner, translation, IMAGE_SIZE)).toEqual(expected);
+  expect(moveCorner(CENTER_REGION, corner, translation, IMAGE_SIZE)).toEqual(expected);
 });
 
 test('a moved region keeps its size at the edge of the image', () => {
   const translation = { translationX: 999, translationY: -44 };
 
-  expect(moveRegion(CENTRE_REGION, translation, IMAGE_SIZE)).toEqual({
+  expect(moveRegion(CENTER_REGION, translation, IMAGE_SIZE)).toEqual({
     left: 0.5,
     top: 0.125,
     right: 1,

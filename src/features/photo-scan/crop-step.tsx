@@ -38,20 +38,22 @@ export function CropStep({
   const { t } = useTranslation(['photoScan', 'common']);
   const services = useServices();
   const { image, region, source } = photo;
-  const scanning = useMutation({ mutationFn: () => scanPhoto(services, image.imageUri, region) });
-  const hasNoText = scanning.data === null;
-  const hasFailed = scanning.isError || hasNoText;
+  const scanMutation = useMutation({
+    mutationFn: () => scanPhoto(services, image.imageUri, region),
+  });
+  const hasNoText = scanMutation.data === null;
+  const hasFailed = scanMutation.isError || hasNoText;
   useBackAction(onBack);
 
   function changeRegion(newRegion: CropRegion): void {
-    scanning.reset();
+    scanMutation.reset();
     onChangeRegion(newRegion);
   }
 
   const resetButton = !isEqual(region, FULL_REGION) && (
     <TextButton
       text={t('crop.reset')}
-      isDisabled={scanning.isPending}
+      isDisabled={scanMutation.isPending}
       onPress={() => changeRegion(FULL_REGION)}
     />
   );
@@ -60,16 +62,16 @@ export function CropStep({
       <Button
         variant={hasNoText ? 'primary' : 'secondary'}
         label={t(`pickAgain.${source}`)}
-        isDisabled={scanning.isPending}
+        isDisabled={scanMutation.isPending}
         onPress={onPickAgain}
         className={hasNoText ? 'flex-1' : 'min-w-24'}
       />
       <Button
         variant={hasNoText ? 'secondary' : 'primary'}
         label={t(hasFailed ? 'common:retry' : 'crop.recognize')}
-        isBusy={scanning.isPending}
+        isBusy={scanMutation.isPending}
         // A callback passed to `mutate` is dropped on unmount, which ignores a late result.
-        onPress={() => scanning.mutate(undefined, { onSuccess: onScanned })}
+        onPress={() => scanMutation.mutate(undefined, { onSuccess: onScanned })}
         className="flex-1"
       />
     </BottomBar>
@@ -79,15 +81,18 @@ export function CropStep({
       <CropArea
         image={image}
         region={region}
-        isEnabled={!scanning.isPending}
+        isEnabled={!scanMutation.isPending}
         onChange={changeRegion}
       />
       <View className="min-h-[68px] justify-center px-4 pb-3">
         {hasFailed ? (
-          <Notice variant="error" message={t(scanning.isError ? 'crop.failed' : 'crop.noText')} />
+          <Notice
+            variant="error"
+            message={t(scanMutation.isError ? 'crop.failed' : 'crop.noText')}
+          />
         ) : (
           <Text tone="textMuted" aria-live="polite" className="text-center">
-            {t(scanning.isPending ? 'crop.recognizing' : 'crop.hint')}
+            {t(scanMutation.isPending ? 'crop.recognizing' : 'crop.hint')}
           </Text>
         )}
       </View>

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { ImageSource } from '@/services/services';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
-import { StatusIcon, StatusView } from '@/ui/status-view';
+import { StatusIcon } from '@/ui/status-icon';
+import { StatusView } from '@/ui/status-view';
 import { showToast } from '@/ui/toast-store';
 
 export function PermissionExplanation({

@@ -29,7 +29,7 @@ export function usePhotoPicker(): PhotoPicker {
   const { imagePicker } = useServices();
   const { deniedSources, setSourceDenied } = useDeniedSources();
   const [photo, setPhoto] = useState<Photo | null>(null);
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: (source: ImageSource) => imagePicker.pickImage(source),
     onMutate: (source) => ({ wasDenied: deniedSources.includes(source) }),
     onSuccess: applyResult,
@@ -45,19 +45,19 @@ export function usePhotoPicker(): PhotoPicker {
   }
 
   function getErrorMessage(): string | null {
-    if (picking.isError) return t(`pickFailed.${picking.variables}`);
-    if (picking.data?.status !== 'denied' || deniedSources.length === 0) return null;
+    if (pickMutation.isError) return t(`pickFailed.${pickMutation.variables}`);
+    if (pickMutation.data?.status !== 'denied' || deniedSources.length === 0) return null;
     // The system shows no second prompt, so the press would otherwise have no visible effect.
-    return picking.context?.wasDenied ? t('denied.stillDenied') : null;
+    return pickMutation.context?.wasDenied ? t('denied.stillDenied') : null;
   }
 
   return {
     photo,
     setPhoto,
     pickPhoto: (source): void => {
-      if (!picking.isPending) picking.mutate(source);
+      if (!pickMutation.isPending) pickMutation.mutate(source);
     },
-    pendingSource: picking.isPending ? picking.variables : null,
+    pendingSource: pickMutation.isPending ? pickMutation.variables : null,
     deniedSources,
     errorMessage: getErrorMessage(),
   };

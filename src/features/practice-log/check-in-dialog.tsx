@@ -37,7 +37,7 @@ export function CheckInDialog({
   const [note, setNote] = useState(savedNote);
   const [sheet, setSheet] = useLinkedSheet(target);
   const [step, setStep] = useState<'edit' | 'chooseSheet' | 'confirmDiscard'>('edit');
-  const save = useSaveCheckIn(target, onSaved);
+  const saveMutation = useSaveCheckIn(target, onSaved);
 
   const noteLength = countNoteLength(note.trim());
   const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
@@ -77,7 +77,7 @@ export function CheckInDialog({
       onClose={requestClose}
       actions={
         <>
-          {save.isError && <Notice variant="error" message={t('common:writeFailed')} />}
+          {saveMutation.isError && <Notice variant="error" message={t('common:writeFailed')} />}
           {isConfirmingDiscard && <Notice message={t('checkIn.unsavedNote')} />}
           <DialogButtonRow>
             <Button
@@ -89,8 +89,8 @@ export function CheckInDialog({
             <Button
               label={t(checkIn ? 'common:save' : 'checkIn.submit')}
               isDisabled={isNoteTooLong}
-              isBusy={save.isPending}
-              onPress={() => save.mutate({ note: note.trim(), sheetId: sheet?.id ?? null })}
+              isBusy={saveMutation.isPending}
+              onPress={() => saveMutation.mutate({ note: note.trim(), sheetId: sheet?.id ?? null })}
               className="grow"
             />
           </DialogButtonRow>

@@ -34,8 +34,10 @@ export const MonthCalendar = memo(function MonthCalendar({
   const [chosenDay, setChosenDay] = useState<CalendarDay | null>(null);
   const currentMonth = getCalendarMonth(today);
   const month = pastMonth ?? currentMonth;
-  const checkIns = useUserQuery(['checkIns', month], (database) => listCheckIns(database, month));
-  const selectedCheckIn = checkIns.data?.find(({ date }) => date === (chosenDay ?? today));
+  const checkInsQuery = useUserQuery(['checkIns', month], (database) =>
+    listCheckIns(database, month),
+  );
+  const selectedCheckIn = checkInsQuery.data?.find(({ date }) => date === (chosenDay ?? today));
 
   function moveMonth(monthCount: number): void {
     const nextMonth = addCalendarMonths(month, monthCount);
@@ -67,16 +69,18 @@ export const MonthCalendar = memo(function MonthCalendar({
       <MonthGrid
         month={month}
         today={today}
-        checkedInDays={new Set(checkIns.data?.map(({ date }) => date))}
+        checkedInDays={new Set(checkInsQuery.data?.map(({ date }) => date))}
         selectedDay={selectedCheckIn?.date}
         onSelectDay={setChosenDay}
       />
-      {checkIns.isError && (
+      {checkInsQuery.isError && (
         <View className="px-3 pb-3">
           <Notice
             variant="error"
             message={t('common:readFailed.title')}
-            action={<TextButton text={t('common:retry')} onPress={() => void checkIns.refetch()} />}
+            action={
+              <TextButton text={t('common:retry')} onPress={() => void checkInsQuery.refetch()} />
+            }
           />
         </View>
       )}

@@ -26,7 +26,7 @@ export function MostMissedButton(): ReactElement | null {
     (database) => listMostMissedCharacters(database, MAX_CHARACTER_COUNT),
     { showsErrorToast: true },
   );
-  const makeSheet = useMutation({
+  const contentMutation = useMutation({
     mutationFn: async () => {
       // Spaces make it a list, in which each character takes its standalone reading.
       const result = await createTextContent(contentDatabase, 'han', characters.join(' '));
@@ -48,8 +48,8 @@ export function MostMissedButton(): ReactElement | null {
   return (
     <TextButton
       text={t('history.makeSheet')}
-      isDisabled={makeSheet.isPending}
-      onPress={() => makeSheet.mutate()}
+      isDisabled={contentMutation.isPending}
+      onPress={() => contentMutation.mutate()}
     />
   );
 }

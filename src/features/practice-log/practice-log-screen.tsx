@@ -23,7 +23,7 @@ export function PracticeLogScreen(): ReactElement {
   const today = useToday();
   const [dialogTarget, setDialogTarget] = useState<CheckInTarget | null>(null);
   const [stampCount, setStampCount] = useState(0);
-  const log = useUserQuery(
+  const logQuery = useUserQuery(
     ['practiceLog', today],
     async (database) => ({
       streak: await getStreak(database, today),
@@ -43,7 +43,7 @@ export function PracticeLogScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
-      <QueryView query={log}>
+      <QueryView query={logQuery}>
         {({ streak, checkIn, history }) => (
           <TraceHistoryList history={history} today={today}>
             <View className="gap-3">

@@ -55,7 +55,7 @@ interface SheetChooserProps {
 export function SheetChooser({ selectedSheet, today, onChoose }: SheetChooserProps): ReactElement {
   const { t } = useTranslation(['practiceLog', 'library']);
   const [query, setQuery] = useState('');
-  const options = useUserQuery(
+  const sheetsQuery = useUserQuery(
     ['sheetOptions', query],
     (database) => listSheetSummaries(database, { query, limit: MAX_OPTION_COUNT }),
     { keepsPreviousData: true, cacheTimeMs: 0 },
@@ -63,7 +63,7 @@ export function SheetChooser({ selectedSheet, today, onChoose }: SheetChooserPro
   return (
     <View className="min-h-72 gap-3">
       <LimitedSearchField label={t('library:search')} value={query} onChangeText={setQuery} />
-      <QueryView query={options}>
+      <QueryView query={sheetsQuery}>
         {(sheets) => (
           <>
             <Card role="radiogroup" aria-label={t('sheet.label')}>

@@ -31,7 +31,7 @@ export function AddCharactersDialog({
   const { contentDatabase } = useDatabases();
   const [text, setText] = useState('');
   // The text is checked on submission, because during IME composition it holds Latin letters.
-  const addition = useMutation({
+  const addMutation = useMutation({
     mutationFn: () => addTypedCharacters(contentDatabase, selection, text),
     onSuccess: (result) => {
       if (result.status !== 'ok') return;
@@ -45,7 +45,7 @@ export function AddCharactersDialog({
   });
   if (!isOpen) return null;
 
-  const status = addition.isError ? 'failed' : (addition.data?.status ?? 'ok');
+  const status = addMutation.isError ? 'failed' : (addMutation.data?.status ?? 'ok');
   return (
     <Dialog
       title={t('add.title')}
@@ -62,8 +62,8 @@ export function AddCharactersDialog({
           <Button
             label={t('add.submit')}
             isDisabled={text.trim() === ''}
-            isBusy={addition.isPending}
-            onPress={() => addition.mutate()}
+            isBusy={addMutation.isPending}
+            onPress={() => addMutation.mutate()}
             className="flex-auto"
           />
         </View>
@@ -82,9 +82,9 @@ export function AddCharactersDialog({
         submitBehavior="submit"
         onChangeText={(newText) => {
           setText(newText);
-          addition.reset();
+          addMutation.reset();
         }}
-        onSubmitEditing={() => addition.mutate()}
+        onSubmitEditing={() => addMutation.mutate()}
       />
     </Dialog>
   );

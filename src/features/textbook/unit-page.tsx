@@ -58,7 +58,7 @@ export function UnitPage({ volume, unit, lessons }: UnitPageProps): ReactElement
     [isDictation, isCombined, combinedDraft, lessonDrafts],
   );
   const latinFaces = useLatinFaces();
-  const saveSheets = useSaveSheets();
+  const saveMutation = useSaveSheets();
   const sendPdf = useSendPdf();
   const job = useExportJob();
   const pageCount = useMemo(
@@ -71,7 +71,7 @@ export function UnitPage({ volume, unit, lessons }: UnitPageProps): ReactElement
   function sendUnit(action: 'pdf' | 'print'): void {
     const title = `${unitName} ${t(`unit.exercise.${exercise}`)}`;
     job.start(action, async (onProgress) => {
-      await saveSheets.mutateAsync(drafts);
+      await saveMutation.mutateAsync(drafts);
       await sendPdf(action, drafts, { title, onProgress });
       showToast({ variant: 'success', message: t('unit.saved', { count }) });
     });

@@ -4,8 +4,8 @@ import { round } from 'es-toolkit';
 import type { Outline } from '@/sheet/glyph';
 import type { Page } from '@/sheet/page/page';
 
-import { outlineToPdfPath, type PaintOperator } from './outline-to-pdf-path';
-import { pageToPdfTokens, POINTS_PER_MM } from './page-to-pdf-tokens';
+import { encodePdfPath, type PaintOperator } from './encode-pdf-path';
+import { listPdfTokens, POINTS_PER_MM } from './list-pdf-tokens';
 import { PlainStream } from './plain-stream';
 import { createTokenEncoder } from './token-encoder';
 
@@ -44,7 +44,7 @@ export async function createPdfWriter(title: string): Promise<PdfWriter> {
 
   function registerForm(outline: Outline, paintOperator: PaintOperator): Form {
     const ref = context.register(
-      new PlainStream(outlineToPdfPath(outline, paintOperator), formEntries),
+      new PlainStream(encodePdfPath(outline, paintOperator), formEntries),
     );
     const name = PDFName.of(ref.objectNumber.toString(36));
     const form = { name, ref, invocation: `${name.asString()} Do`, pageIndex: null };
@@ -55,7 +55,7 @@ export async function createPdfWriter(title: string): Promise<PdfWriter> {
   function addPage(page: Page): void {
     const pageIndex = document.getPageCount();
     const pageForms = context.obj({});
-    const tokens = pageToPdfTokens(page, (outline, paintOperator) => {
+    const tokens = listPdfTokens(page, (outline, paintOperator) => {
       const form = forms[paintOperator].get(outline) ?? registerForm(outline, paintOperator);
       if (form.pageIndex !== pageIndex) pageForms.set(form.name, form.ref);
       form.pageIndex = pageIndex;

@@ -66,11 +66,14 @@ const OTHER_VALUES = {
   showDate: false,
 };
 
-test.each(SHEETS)('the controls of $name', ({ sheet, expected }) => {
-  expect(listLayoutControls(sheet.content, sheet.layout).join(' ')).toBe(
-    `${expected} cellSizeMm paper showTitle showDate`,
-  );
-});
+test.each(SHEETS)(
+  '$name lists the controls $expected and those of the page',
+  ({ sheet, expected }) => {
+    expect(listLayoutControls(sheet.content, sheet.layout).join(' ')).toBe(
+      `${expected} cellSizeMm paper showTitle showDate`,
+    );
+  },
+);
 
 test.each(SHEETS)('every listed control changes $name', async ({ sheet }) => {
   const otherValues = {

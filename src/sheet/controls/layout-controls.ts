@@ -8,14 +8,14 @@ export type LayoutControl = keyof Layout;
 
 const PAGE_CONTROLS: LayoutControl[] = ['cellSizeMm', 'paper', 'showTitle', 'showDate'];
 
-function includeIf(condition: boolean, control: LayoutControl): LayoutControl[] {
+function listControlIf(condition: boolean, control: LayoutControl): LayoutControl[] {
   return condition ? [control] : [];
 }
 
 function listHanControls(content: HanContent, layout: Layout): LayoutControl[] {
   const hasLines = layout.gridType !== 'blank';
   if (layout.exercise === 'dictation') {
-    return ['exercise', 'gridType', ...includeIf(hasLines, 'gridColor')];
+    return ['exercise', 'gridType', ...listControlIf(hasLines, 'gridColor')];
   }
   const isDrill = layout.exercise === 'drill';
   const hasTraces = getTraceCount(layout) > 0;
@@ -24,19 +24,19 @@ function listHanControls(content: HanContent, layout: Layout): LayoutControl[] {
   return [
     'exercise',
     'gridType',
-    ...includeIf(hasLines || hasTraces || hasSteps, 'gridColor'),
+    ...listControlIf(hasLines || hasTraces || hasSteps, 'gridColor'),
     'fontFamily',
     'repeats',
-    ...includeIf(layout.repeats > 1, 'fadeCount'),
-    ...includeIf(hasTraces, 'traceMode'),
+    ...listControlIf(layout.repeats > 1, 'fadeCount'),
+    ...listControlIf(hasTraces, 'traceMode'),
     'showPinyin',
-    ...includeIf(isDrill, 'showStrokeOrder'),
-    ...includeIf(!isDrill && hasPunctuation, 'showPunctuation'),
+    ...listControlIf(isDrill, 'showStrokeOrder'),
+    ...listControlIf(!isDrill && hasPunctuation, 'showPunctuation'),
   ];
 }
 
 function listCopyControls(layout: Layout): LayoutControl[] {
-  return ['gridColor', 'fadeCount', ...includeIf(layout.fadeCount > 0, 'traceMode')];
+  return ['gridColor', 'fadeCount', ...listControlIf(layout.fadeCount > 0, 'traceMode')];
 }
 
 function listContentControls(content: SheetContent, layout: Layout): LayoutControl[] {

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import type { Outline } from '../glyph';
-import { createLineOutline, type Polyline } from './outline';
+import { createLineOutline, type FlatPolyline } from './outline';
 
 const DOT_RADIUS = 50;
 const DOT_SEGMENT_COUNT = 24;
@@ -10,7 +10,7 @@ const ARROW_LENGTH = 155;
 const ARROW_HALF_WIDTH = 70;
 
 /** Returns the point at `distance` along `stroke`, or its end if the stroke is shorter. */
-function getPointAt(stroke: Polyline, distance: number): [number, number] {
+function getPointAt(stroke: FlatPolyline, distance: number): [number, number] {
   const [x = 0, y = 0, nextX, nextY] = stroke;
   if (nextX === undefined || nextY === undefined) return [x, y];
   const length = Math.hypot(nextX - x, nextY - y);
@@ -18,7 +18,7 @@ function getPointAt(stroke: Polyline, distance: number): [number, number] {
   return [x + ((nextX - x) * distance) / length, y + ((nextY - y) * distance) / length];
 }
 
-function createStartDot(stroke: Polyline): Polyline {
+function createStartDot(stroke: FlatPolyline): FlatPolyline {
   const [x, y] = getPointAt(stroke, 0);
   return range(DOT_SEGMENT_COUNT).flatMap((index) => {
     const angle = (2 * Math.PI * index) / DOT_SEGMENT_COUNT;
@@ -26,7 +26,7 @@ function createStartDot(stroke: Polyline): Polyline {
   });
 }
 
-function createArrowhead(stroke: Polyline): Polyline {
+function createArrowhead(stroke: FlatPolyline): FlatPolyline {
   const [tipX, tipY] = getPointAt(stroke, ARROW_DISTANCE);
   const [baseX, baseY] = getPointAt(stroke, ARROW_DISTANCE - ARROW_LENGTH);
   const normalX = ((baseY - tipY) * ARROW_HALF_WIDTH) / ARROW_LENGTH;
@@ -35,7 +35,7 @@ function createArrowhead(stroke: Polyline): Polyline {
 }
 
 /** Returns an outline to fill: a dot at the start of each of `strokes`, then an arrowhead. */
-export function getDirectionOutline(strokes: readonly Polyline[]): Outline {
+export function getDirectionOutline(strokes: readonly FlatPolyline[]): Outline {
   return createLineOutline(
     strokes.flatMap((stroke) => [createStartDot(stroke), createArrowhead(stroke)]),
   );

@@ -1,4 +1,4 @@
-import { outlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatSvgPath } from '@/render/format-svg-path';
 
 import { getGridCellOutlines } from './grid-outlines';
 
@@ -14,8 +14,8 @@ test.each([
   },
   { gridType: 'cross', expected: 'M0 0l1024 1024m0 -1024l-1024 1024' },
   { gridType: 'square', expected: '' },
-])('the guides of $gridType', ({ gridType, expected }) => {
-  expect(outlineToSvgPath(getGridCellOutlines(gridType).guides)).toBe(expected);
+])('the guides of $gridType have the path "$expected"', ({ gridType, expected }) => {
+  expect(formatSvgPath(getGridCellOutlines(gridType).guides)).toBe(expected);
 });
 
 test('the blank grid has no lines', () => {

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { EM_UNITS, type Outline } from '../glyph';
 import type { GridType } from '../layout';
-import { createLineOutline, type Polyline } from './outline';
+import { createLineOutline, type FlatPolyline } from './outline';
 
 /** Side of a cell in the outlines of grids, pen patterns and digits. */
 export const CELL_UNITS = EM_UNITS;
@@ -10,7 +10,7 @@ export const CELL_UNITS = EM_UNITS;
 /** A dash and a gap of a guide. Thirteen dashes span a cell, so the middle ones form a cross. */
 export const GUIDE_DASH_UNITS = [48, (CELL_UNITS - 13 * 48) / 12] as const;
 
-function listCrossingLines(position: number): Polyline[] {
+function listCrossingLines(position: number): FlatPolyline[] {
   return [
     [0, position, CELL_UNITS, position],
     [position, 0, position, CELL_UNITS],
@@ -22,7 +22,7 @@ const DIAGONALS = [
   [0, 0, CELL_UNITS, CELL_UNITS],
   [CELL_UNITS, 0, 0, CELL_UNITS],
 ];
-const GUIDE_LINES: Record<GridType, Polyline[]> = {
+const GUIDE_LINES: Record<GridType, FlatPolyline[]> = {
   field: CENTER_LINES,
   rice: [...CENTER_LINES, ...DIAGONALS],
   nine: [...listCrossingLines(CELL_UNITS / 3), ...listCrossingLines((2 * CELL_UNITS) / 3)],

@@ -4,7 +4,7 @@ import { PathCommand, type Outline } from '../glyph';
 import type { Shape } from '../page/page';
 
 /** The coordinates x0, y0, x1, y1, … of connected line segments. */
-export type Polyline = readonly number[];
+export type FlatPolyline = readonly number[];
 
 interface Bounds {
   minX: number;
@@ -16,7 +16,7 @@ interface Bounds {
 /** The number of points that follow each command, indexed by `PathCommand`. */
 export const COMMAND_POINT_COUNTS: readonly number[] = [1, 1, 2, 3, 0];
 
-function listPolylineCommands(polyline: Polyline): number[] {
+function listPolylineCommands(polyline: FlatPolyline): number[] {
   return polyline.flatMap((coordinate, index) => {
     if (index % 2 === 1) return [Math.round(coordinate)];
     return [index === 0 ? PathCommand.move : PathCommand.line, Math.round(coordinate)];
@@ -25,7 +25,7 @@ function listPolylineCommands(polyline: Polyline): number[] {
 
 /** Equal `polylines` give the identical outline, which the renderers then convert only once. */
 export const createLineOutline = memoize(
-  (polylines: readonly Polyline[]): Outline => polylines.flatMap(listPolylineCommands),
+  (polylines: readonly FlatPolyline[]): Outline => polylines.flatMap(listPolylineCommands),
   { getCacheKey: (polylines) => polylines.join(';') },
 );
 

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { Outline } from '../glyph';
 import { PEN_PATTERN_IDS, type PenPatternId } from '../sheet-content';
 import { CELL_UNITS } from './grid-outlines';
-import { createLineOutline, type Polyline } from './outline';
+import { createLineOutline, type FlatPolyline } from './outline';
 
 interface PenPattern {
   id: PenPatternId;
@@ -39,18 +39,18 @@ const SPIRAL_SEGMENT_COUNT = 144;
 const SPIRAL_RADIUS = 440;
 
 /** Samples `getPoint` over the range 0..1. */
-function sampleCurve(segmentCount: number, getPoint: (progress: number) => number[]): Polyline {
+function sampleCurve(segmentCount: number, getPoint: (progress: number) => number[]): FlatPolyline {
   return range(segmentCount + 1).flatMap((index) => getPoint(index / segmentCount));
 }
 
-function createWave(): Polyline {
+function createWave(): FlatPolyline {
   return sampleCurve(WAVE_SEGMENT_COUNT, (progress) => [
     progress * CELL_UNITS,
     CENTER - AMPLITUDE * Math.sin(2 * Math.PI * progress),
   ]);
 }
 
-function createZigzag(): Polyline {
+function createZigzag(): FlatPolyline {
   return range(5).flatMap((index) => [
     (index * CELL_UNITS) / 4,
     CENTER + (index % 2 === 0 ? AMPLITUDE : -AMPLITUDE),
@@ -58,7 +58,7 @@ function createZigzag(): Polyline {
 }
 
 /** Runs clockwise from the top to the centre. */
-function createSpiral(): Polyline {
+function createSpiral(): FlatPolyline {
   const turnSpacing = SPIRAL_RADIUS / SPIRAL_TURN_COUNT;
   return sampleCurve(SPIRAL_SEGMENT_COUNT, (progress) => {
     const angle = 2 * Math.PI * SPIRAL_TURN_COUNT * progress;
@@ -70,13 +70,13 @@ function createSpiral(): Polyline {
   });
 }
 
-function createSquare(inset: number): Polyline {
+function createSquare(inset: number): FlatPolyline {
   const [min, max] = [START + inset, END - inset];
   return [min, min, max, min, max, max, min, max, min, min];
 }
 
 /** The pen strokes of one cell. Each runs in the direction of writing. */
-export const PEN_PATTERN_STROKES: Record<PenPatternId, readonly Polyline[]> = {
+export const PEN_PATTERN_STROKES: Record<PenPatternId, readonly FlatPolyline[]> = {
   horizontal: LINE_POSITIONS.map((y) => [START, y, END, y]),
   vertical: LINE_POSITIONS.map((x) => [x, START, x, END]),
   wave: [createWave()],

@@ -13,7 +13,7 @@ type HanGlyphsByFamily = ReadonlyMap<FontFamily, ReadonlyMap<string, HanGlyph>>;
 const NO_GLYPHS: ReadonlyMap<string, HanGlyph> = new Map();
 const ASCII_PATTERN = /[ -~]/g;
 
-/** Lines from the faintest to the strongest, so that the stronger one wins on a shared edge. */
+/** Lines from the faintest to the strongest, so that the stronger one covers a shared edge. */
 const LINE_ROLES: readonly MarkRole[] = ['unusedCell', 'guide', 'ruling', 'border', 'baseline'];
 
 /** Returns the Han glyphs that `elements` need. Labels and stroke steps are in regular script. */

@@ -13,7 +13,7 @@ const LATIN_SCALE = 0.82;
 const LATIN_BASELINE_UNITS = 810;
 const LINE_COUNTS = [1, 2, 3];
 /** Line breaks are uneven, so wrapped lines need more than an equal share of the text's width. */
-const WRAP_ALLOWANCE = 1.1;
+const WRAP_WIDTH_FACTOR = 1.1;
 const ALIGN_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 const WORD_PATTERN = /[!-~]+ ?|. ?/gu;
 
@@ -64,7 +64,7 @@ function fitLines(
   const textWidth = getLineWidth(words.flat());
   const fitsOneLine = (textWidth * maxEmMm) / EM_UNITS <= box.widthMm;
   const candidates = (fitsOneLine ? [1] : LINE_COUNTS).map((lineCount) => {
-    const maxWidth = (textWidth * WRAP_ALLOWANCE) / lineCount;
+    const maxWidth = (textWidth * WRAP_WIDTH_FACTOR) / lineCount;
     const lines = wrapWords(words, maxWidth, (glyph) => glyph.advance);
     const scale = Math.min(
       maxEmMm / EM_UNITS,

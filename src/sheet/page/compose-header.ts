@@ -1,7 +1,7 @@
+import { getPrintedTitle } from './get-printed-title';
 import type { Box, Mark } from './page';
 import type { LabelElement, PageElement } from './page-element';
 import type { Pagination } from './paginate-sheet';
-import { getPrintedTitle } from './printed-title';
 import { createLineOutline, createShape } from '../geometry/outline';
 import { ANNOTATION_COLOR, BLANK_LINE_COLOR, LABEL_COLOR, MODEL_COLOR } from '../marks/palette';
 

@@ -27,7 +27,7 @@ export function composeThumbnail(
     heightMm: widthMm / THUMBNAIL_ASPECT_RATIO,
   };
   const rightMm = crop.xMm + crop.widthMm - 2 * paddingMm;
-  // A row of which only a sliver would show is left out.
+  // A row that starts less than half a cell above the bottom of the crop is omitted.
   const bottomMm = crop.yMm + crop.heightMm - cellSizeMm / 2;
   const elements = (pagePlans[0] ?? [])
     .filter(({ yMm }) => yMm < bottomMm)

@@ -4,12 +4,12 @@ import type { Row, RowPosition, SheetRows } from '../rows/row';
 /** Absorbs floating-point error in a sum of heights that exactly fills a page. */
 const HEIGHT_TOLERANCE_MM = 1e-6;
 
-export interface PlacedRow extends RowPosition {
+export interface PositionedRow extends RowPosition {
   row: Row;
 }
 
 /** The rows of one page, from top to bottom. */
-export type PagePlan = readonly PlacedRow[];
+export type PagePlan = readonly PositionedRow[];
 
 function getGroupHeightMm(rows: readonly Row[]): number {
   return rows.reduce((heightMm, row) => heightMm + row.gapMm + row.heightMm, 0);
@@ -17,11 +17,11 @@ function getGroupHeightMm(rows: readonly Row[]): number {
 
 /** Distributes the rows over pages whose printable region is `body`. Returns at least one page. */
 export function paginateRows({ groups, emptyRow }: SheetRows, body: Box): PagePlan[] {
-  let page: PlacedRow[] = [];
+  let page: PositionedRow[] = [];
   let usedHeightMm = 0;
   const pages = [page];
 
-  function hasRoomFor(heightMm: number): boolean {
+  function canFitHeight(heightMm: number): boolean {
     return page.length === 0 || usedHeightMm + heightMm <= body.heightMm + HEIGHT_TOLERANCE_MM;
   }
 
@@ -31,8 +31,8 @@ export function paginateRows({ groups, emptyRow }: SheetRows, body: Box): PagePl
     pages.push(page);
   }
 
-  function placeRow(row: Row): void {
-    if (!hasRoomFor(row.gapMm + row.heightMm)) startPage();
+  function appendRow(row: Row): void {
+    if (!canFitHeight(row.gapMm + row.heightMm)) startPage();
     const isFirst = page.length === 0;
     const topMm = isFirst ? 0 : usedHeightMm + row.gapMm;
     page.push({ row, xMm: body.xMm, yMm: body.yMm + topMm, hasTopEdge: isFirst || row.gapMm > 0 });
@@ -40,9 +40,9 @@ export function paginateRows({ groups, emptyRow }: SheetRows, body: Box): PagePl
   }
 
   for (const group of groups) {
-    if (!hasRoomFor(getGroupHeightMm(group))) startPage();
-    group.forEach(placeRow);
+    if (!canFitHeight(getGroupHeightMm(group))) startPage();
+    group.forEach(appendRow);
   }
-  while (emptyRow && hasRoomFor(getGroupHeightMm([emptyRow]))) placeRow(emptyRow);
+  while (emptyRow && canFitHeight(getGroupHeightMm([emptyRow]))) appendRow(emptyRow);
   return pages;
 }

@@ -14,7 +14,7 @@ function evaluateTerm(term: string): number {
   }, 1);
 }
 
-function findFault(expression: string, answer: string | undefined): InvalidReason | null {
+function findInvalidReason(expression: string, answer: string | undefined): InvalidReason | null {
   if (/÷0+(\.0+)?(?![\d.])/.test(expression)) return 'divisionByZero';
   let total = 0;
   for (const term of expression.split(/(?=[-+])/)) {
@@ -35,7 +35,7 @@ export function parseExpression(
   if (NUMBER.test(token)) return { status: 'ok', line: token, answer: undefined };
   const [, expression, answer] = EXPRESSION.exec(token) ?? [];
   if (expression === undefined) return { status: 'invalid', token, reason: 'malformedExpression' };
-  const reason = findFault(expression, answer);
+  const reason = findInvalidReason(expression, answer);
   if (reason) return { status: 'invalid', token, reason };
   return { status: 'ok', line: `${expression.replace(/[-+×÷]/g, ' $& ')} =`, answer };
 }

@@ -64,12 +64,14 @@ test('no Han character is lost or reordered', () => {
     fc.constantFrom(...'春眠不觉晓𬨎⼈，。"( \n1'),
     fc.string({ unit: 'binary', maxLength: 1 }),
   );
-  const listHan = (text) => text.match(/\p{Script=Han}/gu) ?? [];
+  const matchHanCharacters = (text) => text.match(/\p{Script=Han}/gu) ?? [];
 
   fc.assert(
     fc.property(fc.string({ unit, size: 'medium' }), (input) => {
       const result = parseText('han', input);
-      expect(listHan(result.content?.text ?? '')).toEqual(listHan(normalizeText(input)));
+      expect(matchHanCharacters(result.content?.text ?? '')).toEqual(
+        matchHanCharacters(normalizeText(input)),
+      );
     }),
     { seed: 1, numRuns: 500 },
   );

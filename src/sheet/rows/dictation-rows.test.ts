@@ -51,10 +51,15 @@ test.each([
   expect(firstRow.map(({ left }) => left)).toEqual(expected);
 });
 
-test('an erhua joins the previous syllable, and its 儿 keeps a cell', async () => {
+test('an erhua joins the previous syllable', async () => {
   const page = await loadFirstPage(buildText('哪儿', 'nǎ r'), DICTATION);
 
   expect(listMarkTexts(page, 'pinyin')).toEqual(['nǎr']);
+});
+
+test('the 儿 of an erhua keeps a cell', async () => {
+  const page = await loadFirstPage(buildText('哪儿', 'nǎ r'), DICTATION);
+
   expect(formatCellRows(page)[0]).toBe('__');
 });
 

@@ -44,10 +44,15 @@ test.each([
   expect(listMarks(page, 'model').filter((mark) => mark.yMm === 37)).toHaveLength(expected);
 });
 
-test('a sum is not traced, and leaves a cell for a two-digit answer', async () => {
+test('a sum is not traced', async () => {
   const page = await loadFirstPage(buildNumbers('9 × 9 ='));
 
   expect(listMarkTexts(page, 'model', 'trace')).toEqual(['9 × 9 =']);
+});
+
+test('a sum leaves a cell for a two-digit answer', async () => {
+  const page = await loadFirstPage(buildNumbers('9 × 9 ='));
+
   expect(getMarkBounds(listMarks(page, 'model')[0]).right).toBeLessThan(45);
   expect(getMarkBounds(listMarks(page, 'border')[0]).right).toBe(60);
 });

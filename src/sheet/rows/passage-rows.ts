@@ -27,9 +27,9 @@ interface Passage {
 
 /** Drops one column where that lets most lines of a poem sit exactly in the centre. */
 function getVerseColumnCount(lines: readonly PassageLine[], maxColumnCount: number): number {
-  const spareCounts = lines.map(({ cells }) => maxColumnCount - cells.length);
-  const offCenterCount = spareCounts.filter((spareCount) => spareCount % 2 === 1).length;
-  const canDropColumn = !spareCounts.includes(0);
+  const freeCellCounts = lines.map(({ cells }) => maxColumnCount - cells.length);
+  const offCenterCount = freeCellCounts.filter((freeCellCount) => freeCellCount % 2 === 1).length;
+  const canDropColumn = !freeCellCounts.includes(0);
   return canDropColumn && offCenterCount > lines.length / 2 ? maxColumnCount - 1 : maxColumnCount;
 }
 

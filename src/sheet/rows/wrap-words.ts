@@ -14,7 +14,7 @@ export function wrapWords<Item>(
   let line: Item[] = [];
   let lineWidth = 0;
 
-  function breakLineFor(width: number): void {
+  function wrapIfOverflowing(width: number): void {
     if (line.length === 0 || lineWidth + width <= maxWidth + WIDTH_TOLERANCE) return;
     lines.push(line);
     line = [];
@@ -22,9 +22,9 @@ export function wrapWords<Item>(
   }
 
   for (const word of words) {
-    breakLineFor(word.reduce((width, item) => width + getWidth(item), 0));
+    wrapIfOverflowing(word.reduce((width, item) => width + getWidth(item), 0));
     for (const item of word) {
-      breakLineFor(getWidth(item));
+      wrapIfOverflowing(getWidth(item));
       line.push(item);
       lineWidth += getWidth(item);
     }

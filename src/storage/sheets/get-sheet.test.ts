@@ -39,12 +39,15 @@ describe.each([
     expect(await listSheetSummaries(database)).toMatchObject([{ id: 'bad' }, { id: 'sheet-1' }]);
   });
 
-  test('is reported as unreadable without affecting other sheets', async () => {
+  test('is reported as unreadable', async () => {
     expect(await getSheet(database, 'bad')).toEqual({
       status: 'unreadable',
       id: 'bad',
       title: '坏',
     });
+  });
+
+  test('does not affect another sheet of the same read', async () => {
     expect(await getSheets(database, ['bad', 'sheet-1'])).toMatchObject([
       { status: 'unreadable' },
       { status: 'found' },

@@ -11,7 +11,7 @@ import { findIdenticalSheetId } from './find-identical-sheet-id';
 import { getSheet, type SheetResult } from './get-sheet';
 import { buildSearchText } from './search-text';
 
-export interface SheetRows {
+export interface SheetTableRows {
   layoutRow: typeof layouts.$inferInsert;
   sheetRow: typeof sheets.$inferInsert;
 }
@@ -85,7 +85,7 @@ export async function duplicateSheet(
 }
 
 /** Throws a `ZodError` if `draft` would be unreadable once stored. */
-export function buildSheetRows(draft: SheetDraft, now: Date, saveSequence: number): SheetRows {
+export function buildSheetRows(draft: SheetDraft, now: Date, saveSequence: number): SheetTableRows {
   const { id, title, sourceType, sourceRef } = draft;
   const content = sheetContentSchema.parse(draft.content);
   return {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { applyExercise } from '@/sheet/controls/layout-changes';
 import { EXERCISES, type Exercise } from '@/sheet/layout';
-import { isTitleAnAnswer } from '@/sheet/page/printed-title';
+import { isAnswerInTitle } from '@/sheet/page/get-printed-title';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -49,7 +49,7 @@ export function ExerciseSection({
         ))}
         {layout.exercise === 'dictation' && (
           <Text size="caption" tone="textMuted" className="shrink">
-            {t(layout.showTitle && isTitleAnAnswer(sheet) ? 'dictationTitleHint' : 'dictationHint')}
+            {t(layout.showTitle && isAnswerInTitle(sheet) ? 'dictationTitleHint' : 'dictationHint')}
           </Text>
         )}
       </View>

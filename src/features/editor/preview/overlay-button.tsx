@@ -13,7 +13,7 @@ interface OverlayButtonProps {
   className: string;
 }
 
-/** An icon on a disc, which stays legible over both the paper and the ground around it. */
+/** An icon on a disc, which stays legible over both the paper and the background around it. */
 export function OverlayButton({ icon, className, ...props }: OverlayButtonProps): ReactElement {
   return (
     <Touchable className={`absolute h-11 w-11 items-center justify-center ${className}`} {...props}>

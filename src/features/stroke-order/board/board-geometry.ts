@@ -13,7 +13,7 @@ export function toEmPoint(x: number, y: number, boardSize: number): Point {
 }
 
 /** The closing segment of zero length makes a single point visible as a dot. */
-export function polylineToSvgPath(polyline: Polyline): string {
+export function formatPolylinePath(polyline: Polyline): string {
   'worklet';
   return `M${polyline.map(([x, y]) => `${Math.round(x)} ${Math.round(y)}`).join('L')}l0 0`;
 }

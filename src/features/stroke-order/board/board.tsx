@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { GridLines } from '@/components/grid-lines';
-import { strokesToSvgPath } from '@/render/outline-to-svg-path';
+import { formatStrokesPath } from '@/render/format-svg-path';
 import { CELL_UNITS } from '@/sheet/geometry/grid-outlines';
 import type { Outline } from '@/sheet/glyph';
 import { useColors, type ColorName } from '@/ui/use-colors';
@@ -43,7 +43,7 @@ export function Board({ label, size, strokes, getStrokeTone, children }: BoardPr
           <Path
             key={tone}
             testID={`strokes:${tone}`}
-            d={strokesToSvgPath(strokes.filter((_, index) => getStrokeTone(index) === tone))}
+            d={formatStrokesPath(strokes.filter((_, index) => getStrokeTone(index) === tone))}
             fill={colors[tone]}
           />
         ))}

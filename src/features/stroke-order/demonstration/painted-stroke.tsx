@@ -11,14 +11,14 @@ import {
 import { ClipPath, Defs, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { outlineToSvgPath } from '@/render/outline-to-svg-path';
+import { formatSvgPath } from '@/render/format-svg-path';
 import type { Outline } from '@/sheet/glyph';
 import type { Polyline } from '@/strokes/polyline';
 import { useColors } from '@/ui/use-colors';
 
 import { createBrush } from './create-brush';
 import { AnimatedPath } from '../board/animated-path';
-import { polylineToSvgPath } from '../board/board-geometry';
+import { formatPolylinePath } from '../board/board-geometry';
 import { BoardLayer } from '../board/board-layer';
 
 // Durations at a speed of 1.
@@ -56,7 +56,7 @@ export function PaintedStroke({
     const timing = {
       duration: (totalMs - elapsedMs.get()) / speed,
       easing: Easing.linear,
-      // The movement is the lesson; by default, reduce-motion would show every stroke at once.
+      // The animation is essential content; by default, reduce-motion would show every stroke at once.
       reduceMotion: ReduceMotion.Never,
     };
     elapsedMs.set(
@@ -75,12 +75,12 @@ export function PaintedStroke({
     <BoardLayer>
       <Defs>
         <ClipPath id={clipId}>
-          <Path d={outlineToSvgPath(stroke)} />
+          <Path d={formatSvgPath(stroke)} />
         </ClipPath>
       </Defs>
       <AnimatedPath
         testID="painted-stroke"
-        d={polylineToSvgPath(points)}
+        d={formatPolylinePath(points)}
         clipPath={`url(#${clipId})`}
         fill="none"
         stroke={colors.strokeActive}

@@ -19,7 +19,7 @@ const TILE_GAP = 10;
 const HORIZONTAL_PADDING = 16;
 const ESTIMATED_ROW_HEIGHT = 96;
 
-export interface CharacterSection {
+export interface GridSection {
   title: string;
   matches: readonly CharacterMatch[];
   /** Whether "Next character" follows the order of `matches`. */
@@ -28,12 +28,12 @@ export interface CharacterSection {
 
 interface Row {
   key: string;
-  section: CharacterSection;
+  section: GridSection;
   isFirst: boolean;
   matches: CharacterMatch[];
 }
 
-function listRows(sections: readonly CharacterSection[], columnCount: number): Row[] {
+function listRows(sections: readonly GridSection[], columnCount: number): Row[] {
   return sections.flatMap((section) =>
     chunk(section.matches, columnCount).map((matches, rowIndex) => ({
       key: `${section.title}:${matches.map(({ character }) => character).join('')}`,
@@ -45,11 +45,7 @@ function listRows(sections: readonly CharacterSection[], columnCount: number): R
 }
 
 /** A virtualised grid, whose tiles open the demonstration. An empty section is left out. */
-export function CharacterGrid({
-  sections,
-}: {
-  sections: readonly CharacterSection[];
-}): ReactElement {
+export function CharacterGrid({ sections }: { sections: readonly GridSection[] }): ReactElement {
   const navigation = useNavigation();
   const padding = useContentPadding();
   const { width, onLayout } = useLayoutSize();
@@ -57,7 +53,7 @@ export function CharacterGrid({
   const columnCount = Math.min(Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP)), MAX_COLUMN_COUNT);
   const tileSize = Math.floor(rowWidth / columnCount) - TILE_GAP;
 
-  function openCharacter(character: string, { matches, isSequence }: CharacterSection): void {
+  function openCharacter(character: string, { matches, isSequence }: GridSection): void {
     // The second tap of a double tap arrives during the transition.
     if (!navigation.isFocused()) return;
     Keyboard.dismiss();

@@ -8,7 +8,8 @@ import { useContentQuery } from '@/queries/use-content-query';
 import type { CharacterQuery } from '@/sheet/parse/parse-character-query';
 import { MAX_TEXT_LENGTH } from '@/sheet/sheet';
 import { ScrollContent } from '@/ui/scroll-content';
-import { StatusIcon, StatusView } from '@/ui/status-view';
+import { StatusIcon } from '@/ui/status-icon';
+import { StatusView } from '@/ui/status-view';
 
 import { addReadings } from './add-readings';
 import { CharacterGrid } from './character-grid';

@@ -6,13 +6,13 @@ import { useContentQuery } from '@/queries/use-content-query';
 import { useCurrentLesson } from '@/queries/use-current-lesson';
 import { useSettingsStore } from '@/stores/settings-store';
 
-import type { CharacterSection } from './character-grid';
+import type { GridSection } from './character-grid';
 
 /**
  * Returns the lesson of the latest sheet and the one after it, or undefined while they load.
  * Making a sheet advances `useCurrentLesson`, but the pupil still practises that sheet's lesson.
  */
-export function useLessonSections(): CharacterSection[] | undefined {
+export function useLessonSections(): GridSection[] | undefined {
   const { t } = useTranslation('strokeOrder');
   const lastLessonId = useSettingsStore((settings) => settings.lastLessonId);
   const nextLessonQuery = useCurrentLesson();
@@ -21,7 +21,7 @@ export function useLessonSections(): CharacterSection[] | undefined {
   );
   if (nextLessonQuery.isPending || lastLessonQuery.isPending) return undefined;
 
-  function createSection(lesson: TextbookLesson, key: 'lesson' | 'nextLesson'): CharacterSection {
+  function createSection(lesson: TextbookLesson, key: 'lesson' | 'nextLesson'): GridSection {
     return {
       title: t(`search.${key}`, { title: lesson.title }),
       matches: listLessonCharacters(lesson).write.map(({ text, pinyin }) => ({

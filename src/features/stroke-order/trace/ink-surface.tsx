@@ -9,7 +9,7 @@ import { createInkGesture, type StrokeListener } from './create-ink-gesture';
 import { INK_PROPS } from './ink-props';
 import type { TouchTrack } from './touch-tracks';
 import { AnimatedPath } from '../board/animated-path';
-import { polylineToSvgPath } from '../board/board-geometry';
+import { formatPolylinePath } from '../board/board-geometry';
 import { BoardLayer } from '../board/board-layer';
 
 interface InkSurfaceProps {
@@ -26,7 +26,7 @@ export function InkSurface({ size, onStroke }: InkSurfaceProps): ReactElement {
   const animatedProps = useAnimatedProps(() => ({
     d: tracks
       .get()
-      .map(({ points }) => polylineToSvgPath(points))
+      .map(({ points }) => formatPolylinePath(points))
       .join(''),
   }));
 

@@ -13,7 +13,7 @@ import type { Polyline } from '@/strokes/polyline';
 import { useColors } from '@/ui/use-colors';
 
 import { INK_PROPS } from './ink-props';
-import { polylineToSvgPath } from '../board/board-geometry';
+import { formatPolylinePath } from '../board/board-geometry';
 import { BoardLayer } from '../board/board-layer';
 
 /** A fade moves nothing, and reduce-motion would otherwise hide the flash entirely. */
@@ -32,7 +32,7 @@ export function MissFlash({ points }: { points: Polyline }): ReactElement {
   return (
     <Animated.View testID="miss-flash" style={[StyleSheet.absoluteFill, animatedStyle]}>
       <BoardLayer>
-        <Path d={polylineToSvgPath(points)} {...INK_PROPS} stroke={colors.strokeActive} />
+        <Path d={formatPolylinePath(points)} {...INK_PROPS} stroke={colors.strokeActive} />
       </BoardLayer>
     </Animated.View>
   );

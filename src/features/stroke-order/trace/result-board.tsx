@@ -24,7 +24,7 @@ export function ResultBoard({
   missedStrokeIndexes,
 }: ResultBoardProps): ReactElement {
   const { t } = useTranslation('strokeOrder');
-  const toBadgeOffset = (coordinate: number): number =>
+  const getBadgeOffset = (coordinate: number): number =>
     ((coordinate + BOARD_MARGIN) * size) / BOARD_UNITS - BADGE_SIZE / 2;
   return (
     <Board
@@ -41,8 +41,8 @@ export function ResultBoard({
             key={index}
             className="absolute items-center justify-center rounded-full border border-surface bg-text"
             style={{
-              left: toBadgeOffset(x),
-              top: toBadgeOffset(y),
+              left: getBadgeOffset(x),
+              top: getBadgeOffset(y),
               width: BADGE_SIZE,
               height: BADGE_SIZE,
             }}

@@ -4,7 +4,7 @@ import { Circle, Path } from 'react-native-svg';
 import { getChord, getPoint, resamplePolyline, type Polyline } from '@/strokes/polyline';
 import { useColors } from '@/ui/use-colors';
 
-import { polylineToSvgPath } from '../board/board-geometry';
+import { formatPolylinePath } from '../board/board-geometry';
 import { BoardLayer } from '../board/board-layer';
 
 /** Points along the x axis, from the origin. */
@@ -23,7 +23,7 @@ export function StrokeHint({ median }: { median: Polyline }): ReactElement {
     <BoardLayer>
       <Path
         testID="stroke-hint"
-        d={polylineToSvgPath(median)}
+        d={formatPolylinePath(median)}
         fill="none"
         stroke={accent}
         strokeWidth={14}

@@ -32,7 +32,7 @@ export function TraceCanvas({
   const { strokeIndex } = session;
   const median = medians[strokeIndex];
 
-  function judgeStroke(points: Polyline, isDeliberate: boolean): void {
+  function evaluateStroke(points: Polyline, isDeliberate: boolean): void {
     const verdict = matchStroke(points, medians, strokeIndex);
     const isMatch = verdict === 'match';
     if (!isMatch && !isDeliberate) return;
@@ -50,7 +50,7 @@ export function TraceCanvas({
     >
       {isHintVisible(session) && median && <StrokeHint median={median} />}
       {lastMiss && <MissFlash key={lastMiss.id} points={lastMiss.points} />}
-      <InkSurface size={size} onStroke={judgeStroke} />
+      <InkSurface size={size} onStroke={evaluateStroke} />
     </Board>
   );
 }

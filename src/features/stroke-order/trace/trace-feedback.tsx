@@ -53,7 +53,7 @@ function useFeedback({ session, isWatching }: TraceFeedbackProps): Feedback {
     };
   }
   if (strokeIndex === 0) return { icon: Pointer, tone: 'textMuted', message: t('trace.start') };
-  // A stroke with misses may have been skipped, which earns no praise.
+  // A stroke with misses may have been skipped, so it gets no success message.
   return missCounts[strokeIndex - 1] === 0
     ? { icon: Check, tone: 'success', message: t('trace.matched', { number }) }
     : { icon: Pointer, tone: 'textMuted', message: t('trace.continue', { number }) };

@@ -28,7 +28,7 @@ import { StepStrip } from '../step-strip';
 import { useMakeSheet } from '../use-make-sheet';
 
 /** The strip shows only where the body is this much taller than wide, or on a tablet. */
-const MIN_SPARE_HEIGHT_FOR_STRIP = 190;
+const MIN_EXTRA_HEIGHT_FOR_STRIP = 190;
 const MAX_HEIGHT_WITHOUT_STRIP = 640;
 
 interface TracePracticeProps {
@@ -38,7 +38,7 @@ interface TracePracticeProps {
   sequenceAction: ResultAction | undefined;
 }
 
-/** One character's tracing and its result. Nothing scrolls vertically, so no stroke is stolen. */
+/** One character's tracing and its result. A vertical scroll view would cancel strokes. */
 export function TracePractice({
   title,
   strokeData,
@@ -51,10 +51,10 @@ export function TracePractice({
   const [isWatching, setIsWatching] = useState(false);
   const { width, height, onLayout } = useLayoutSize();
   const result = getTraceResult(session);
-  const hasRoomForStrip =
-    height >= Math.min(width + MIN_SPARE_HEIGHT_FOR_STRIP, MAX_HEIGHT_WITHOUT_STRIP);
+  const canFitStrip =
+    height >= Math.min(width + MIN_EXTRA_HEIGHT_FOR_STRIP, MAX_HEIGHT_WITHOUT_STRIP);
 
-  function restart(): void {
+  function restartTrace(): void {
     setIsWatching(false);
     dispatch({ type: 'restart' });
   }
@@ -77,10 +77,10 @@ export function TracePractice({
   const headerAction = result ? (
     sequenceAction && <TextButton text={sheetAction.label} onPress={sheetAction.onPress} />
   ) : (
-    <TextButton text={t('trace.restart')} onPress={restart} />
+    <TextButton text={t('trace.restart')} onPress={restartTrace} />
   );
   const footer = result ? (
-    <ResultBar onAgain={restart} primaryAction={sequenceAction ?? sheetAction} />
+    <ResultBar onAgain={restartTrace} primaryAction={sequenceAction ?? sheetAction} />
   ) : (
     <TracingBar
       isWatching={isWatching}
@@ -94,7 +94,7 @@ export function TracePractice({
     <Screen header={<ScreenHeader title={title} action={headerAction} />} footer={footer}>
       <View className="flex-1 gap-2 px-4 pb-4" onLayout={onLayout}>
         {result ? (
-          <ResultSummary character={character} result={result} isCompact={!hasRoomForStrip} />
+          <ResultSummary character={character} result={result} isCompact={!canFitStrip} />
         ) : (
           <>
             <CharacterHeading
@@ -103,7 +103,7 @@ export function TracePractice({
               detail={t('trace.missCount', { count: getTotalMissCount(session) })}
             />
             <View className="my-auto">
-              {hasRoomForStrip && (
+              {canFitStrip && (
                 <StepStrip
                   strokeData={strokeData}
                   currentIndex={isWatching ? null : session.strokeIndex}

@@ -35,7 +35,7 @@ function writeInteger(bytes: Uint8Array, startIndex: number, integer: number): n
  * through a string takes three times as long on Hermes. PDF has no quadratic curve, so each
  * becomes a cubic one; rounding its control points moves them by about 0.01 mm at most.
  */
-export function outlineToPdfPath(outline: Outline, paintOperator: PaintOperator): Uint8Array {
+export function encodePdfPath(outline: Outline, paintOperator: PaintOperator): Uint8Array {
   const bytes = new Uint8Array(outline.length * MAX_BYTES_PER_VALUE + 1);
   let length = 0;
   let x = 0;

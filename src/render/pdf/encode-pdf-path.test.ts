@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import { PathCommand } from '@/sheet/glyph';
 
-import { outlineToPdfPath } from './outline-to-pdf-path';
+import { encodePdfPath } from './encode-pdf-path';
 
 const { move, line, quadratic, cubic, close } = PathCommand;
 
@@ -11,5 +11,5 @@ test.each([
   { outline: [move, 0, 0, quadratic, 30, 60, 90, 0], expected: '0 0 m 20 40 50 40 90 0 c f' },
   { outline: [move, 0, 0, cubic, 1, 2, 3, 4, 5, 6], expected: '0 0 m 1 2 3 4 5 6 c f' },
 ])('$outline becomes $expected', ({ outline, expected }) => {
-  expect(strFromU8(outlineToPdfPath(outline, 'f'))).toBe(expected);
+  expect(strFromU8(encodePdfPath(outline, 'f'))).toBe(expected);
 });

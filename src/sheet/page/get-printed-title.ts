@@ -1,7 +1,7 @@
 import { listHanCharacters } from '@/pinyin/han-characters';
 
-import { DICTATION_INSTRUCTION, listDictationWords } from '../rows/dictation-rows';
-import type { SheetDefinition } from '../sheet';
+import { DICTATION_INSTRUCTION, listDictationWords } from '@/sheet/rows/dictation-rows';
+import type { SheetDefinition } from '@/sheet/sheet';
 
 const DICTATION_TITLE = '词语练习';
 
@@ -9,7 +9,7 @@ const DICTATION_TITLE = '词语练习';
  * A lesson's title can contain a word of its dictation, and the default title of typed text is the
  * opening of that text. A word of the instruction is on the page whatever the title.
  */
-export function isTitleAnAnswer({ title, content, layout }: SheetDefinition): boolean {
+export function isAnswerInTitle({ title, content, layout }: SheetDefinition): boolean {
   if (content.kind !== 'han' || layout.exercise !== 'dictation') return false;
   const titleText = listHanCharacters(title).join('');
   if (titleText === '') return false;
@@ -23,5 +23,5 @@ export function isTitleAnAnswer({ title, content, layout }: SheetDefinition): bo
 
 export function getPrintedTitle(sheet: SheetDefinition): string {
   if (!sheet.layout.showTitle) return '';
-  return isTitleAnAnswer(sheet) ? DICTATION_TITLE : sheet.title;
+  return isAnswerInTitle(sheet) ? DICTATION_TITLE : sheet.title;
 }

@@ -42,12 +42,12 @@ function formatRelativePath(outline: Outline): string {
  * Returns SVG path data for `outline`, cached by its identity. The data starts with an absolute
  * `M`, so that several results can be concatenated into one path.
  */
-export function outlineToSvgPath(outline: Outline): string {
-  return translatedOutlineToSvgPath(outline, 0, 0);
+export function formatSvgPath(outline: Outline): string {
+  return formatTranslatedSvgPath(outline, 0, 0);
 }
 
-/** Like `outlineToSvgPath`, translated by `offsetX` and `offsetY` in outline units. */
-export function translatedOutlineToSvgPath(
+/** Like `formatSvgPath`, translated by `offsetX` and `offsetY` in outline units. */
+export function formatTranslatedSvgPath(
   outline: Outline,
   offsetX: number,
   offsetY: number,
@@ -59,12 +59,12 @@ export function translatedOutlineToSvgPath(
   return `M${startX + offsetX} ${startY + offsetY}${relativePath}`;
 }
 
-export function shapesToSvgPath(shapes: readonly Shape[]): string {
+export function formatShapesPath(shapes: readonly Shape[]): string {
   return shapes
-    .map(({ outline, offsetX, offsetY }) => translatedOutlineToSvgPath(outline, offsetX, offsetY))
+    .map(({ outline, offsetX, offsetY }) => formatTranslatedSvgPath(outline, offsetX, offsetY))
     .join('');
 }
 
-export function strokesToSvgPath(strokes: readonly Outline[]): string {
-  return strokes.map(outlineToSvgPath).join('');
+export function formatStrokesPath(strokes: readonly Outline[]): string {
+  return strokes.map(formatSvgPath).join('');
 }

@@ -1,6 +1,6 @@
 import { PathCommand } from '@/sheet/glyph';
 
-import { outlineToSvgPath, translatedOutlineToSvgPath } from './outline-to-svg-path';
+import { formatSvgPath, formatTranslatedSvgPath } from './format-svg-path';
 
 const { move, line, quadratic, cubic, close } = PathCommand;
 
@@ -13,9 +13,9 @@ test.each([
   },
   { outline: [move, 10, 10, line, 20, 10, close, move, 12, 12], expected: 'M10 10l10 0zm2 2' },
 ])('$outline becomes $expected', ({ outline, expected }) => {
-  expect(outlineToSvgPath(outline)).toBe(expected);
+  expect(formatSvgPath(outline)).toBe(expected);
 });
 
 test('an offset moves only the first point', () => {
-  expect(translatedOutlineToSvgPath([move, 10, 20, line, 5, 25], 100, -30)).toBe('M110 -10l-5 5');
+  expect(formatTranslatedSvgPath([move, 10, 20, line, 5, 25], 100, -30)).toBe('M110 -10l-5 5');
 });

@@ -4,7 +4,7 @@ import { memoize, round } from 'es-toolkit';
 import type { Outline } from '@/sheet/glyph';
 import type { Mark, Page } from '@/sheet/page/page';
 
-import type { PaintOperator } from './outline-to-pdf-path';
+import type { PaintOperator } from './encode-pdf-path';
 
 export const POINTS_PER_MM = 72 / 25.4;
 
@@ -45,7 +45,7 @@ function appendMark(tokens: string[], mark: Mark, getFormInvocation: GetFormInvo
 }
 
 /** Returns the content stream of `page`, which draws in millimetres from the top left corner. */
-export function pageToPdfTokens(page: Page, getFormInvocation: GetFormInvocation): string[] {
+export function listPdfTokens(page: Page, getFormInvocation: GetFormInvocation): string[] {
   const scale = round(POINTS_PER_MM, 7);
   const tokens = [`${scale} 0 0 ${-scale} 0 ${round(page.heightMm * POINTS_PER_MM, 2)} cm`, '1 j'];
   for (const mark of page.marks) appendMark(tokens, mark, getFormInvocation);
