@@ -8,7 +8,8 @@ import { saveSheet } from '@/storage/sheets/save-sheet';
 import { buildSheet } from './build-sheet';
 import { registerNativeStyles } from './register-native-styles';
 import { renderApp } from './render-app';
-import { advanceTime, setUpUserDataScreen } from './user-data-screen';
+import { advanceTime } from './screens/actions';
+import { setUpApp } from './screens/set-up-app';
 
 /** Each round lets a query settle, and measures the views that its result has mounted. */
 const RENDER_ROUND_COUNT = 5;
@@ -48,7 +49,7 @@ function findHostElements(isMatch) {
 
 async function renderRoute(url) {
   registerNativeStyles();
-  const { services, database } = await setUpUserDataScreen();
+  const { services, database } = await setUpApp();
   await saveSheet(database, buildSheet(), new Date(2027, 0, 1));
   renderApp(url, services);
   for (let round = 0; round < RENDER_ROUND_COUNT; round++) {

@@ -1,5 +1,4 @@
-import { getButton } from '../support/app';
-import { selectOption } from '../support/editor';
+import { getButton, selectOption } from '../support/app';
 import { openLesson } from '../support/textbook';
 
 async function addText(page, t, text) {
