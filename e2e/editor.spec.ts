@@ -152,3 +152,11 @@ test('the preview keeps its bounds on every tab of a 320 × 568 phone', async ({
   }
   await expect(getPreviewPage(page)).toBeInViewport({ ratio: 1 });
 });
+
+test('a double tap on "Export PNG" leaves its dialog open', async ({ page }) => {
+  await openTwoPageSheet(page);
+
+  await getButton(page, 'Export PNG').dblclick();
+
+  await expect(getButton(page, 'All pages')).toBeVisible();
+});

@@ -51,6 +51,11 @@ export default {
     await getButton(page, /小蝌蚪找妈妈/).click();
     await page.getByRole('textbox', { name: t('editor:rename.label') }).fill('字'.repeat(201));
   },
+  'png-scope': async (page, t) => {
+    await openSampleSheet(page, LONG_PASSAGE_INDEX);
+    await getButton(page, t('editor:export.png')).click();
+    await getButton(page, t('editor:export.allPages')).waitFor();
+  },
   'missing-sheet': async (page, t) => {
     await page.goto('/editor?sheetId=deleted-sheet');
     await page.getByText(t('editor:unavailable.missing.title')).waitFor();

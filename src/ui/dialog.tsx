@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogBackdrop } from './dialog-backdrop';
 import { Text } from './text';
 import { useEntranceProgress } from './use-entrance-progress';
 
@@ -35,12 +36,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
       onRequestClose={onClose}
     >
       <Animated.View style={[{ flex: 1 }, entranceStyle]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 bg-black/50"
-        />
+        <DialogBackdrop onPress={onClose} />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
