@@ -36,8 +36,10 @@ export function CollectionRow({ id, pieceCount }: ClassicCollection): ReactEleme
       }
     >
       <View className="gap-1.5 py-2 pl-0.5">
-        <View className="flex-row flex-wrap items-end gap-x-2">
-          <ScriptText text={name} size={23} />
+        <View className="flex-row items-end gap-2">
+          <View className="shrink">
+            <ScriptText text={name} size={23} />
+          </View>
           <Text size="caption" tone="textMuted">
             {countText}
           </Text>

@@ -223,7 +223,7 @@ describe('preview and controls', () => {
     await saveDraft();
 
     const { lines } = (await getSavedSheet()).content;
-    expect(lines).toEqual(Array(24).fill(expect.stringMatching(/^\d × \d =$/)));
+    expect(lines).toEqual(Array(30).fill(expect.stringMatching(/^\d × \d =$/)));
   });
 
   test('a chosen reading changes one occurrence and is saved', async () => {

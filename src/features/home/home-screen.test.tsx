@@ -95,7 +95,7 @@ test.each([
   { input: 'Pen control', expected: '/pen-control' },
   { input: 'Stroke order', expected: '/stroke-order' },
   { input: 'Classics', expected: '/classics' },
-  { input: 'Pinyin · English · Numbers', expected: '/alphanumeric' },
+  { input: 'Pinyin, English, Numbers', expected: '/alphanumeric' },
   { input: 'Free text', expected: '/free-text' },
   { input: 'Photo', expected: '/photo-scan' },
 ])('the $input tile opens $expected', async ({ input, expected }) => {

@@ -32,7 +32,7 @@ export function TextbookCard(): ReactElement {
   return (
     <Card className="min-h-48 px-4 pb-4 pt-1">
       <View className="min-h-11 flex-row items-center justify-between gap-3">
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <View className="flex-1 flex-row flex-wrap gap-x-2 py-2">
           <Text role="heading" size="caption" tone="accent" isBold>
             {t('textbook.title')}
           </Text>

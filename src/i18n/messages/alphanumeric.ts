@@ -2,7 +2,7 @@ import { defineMessages } from '../define-messages';
 
 export const alphanumeric = defineMessages({
   en: {
-    title: 'Pinyin · English · Numbers',
+    title: 'Pinyin, English, Numbers',
     mode: 'Kind of sheet',
     fieldLabel: {
       pinyin: 'Pinyin to practise',

@@ -29,7 +29,7 @@ export const home = defineMessages({
       penControl: 'Pen control',
       strokeOrder: 'Stroke order',
       classics: 'Classics',
-      alphanumeric: 'Pinyin · English · Numbers',
+      alphanumeric: 'Pinyin, English, Numbers',
       freeText: 'Free text',
       photo: 'Photo',
     },
