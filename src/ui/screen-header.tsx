@@ -27,7 +27,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement
 
   return (
     <View className="min-h-[52px] flex-row items-center">
-      <View className="min-w-16 grow basis-0 pl-1">
+      <View className="min-w-16 grow basis-0 pl-1 pr-3">
         <IconButton icon={ChevronLeft} iconSize={26} label={t('back')} onPress={navigateBack} />
       </View>
       <View className="shrink">
