@@ -47,7 +47,8 @@ describe('list', () => {
   test('a textbook row names its volume and lesson', async () => {
     await openLibrary(services);
 
-    expect(await screen.findByText('Grade 2, Semester 1 · Lesson 1')).toBeOnTheScreen();
+    const name = 'Lesson, Lesson 1 · 1 page · Yesterday, Grade 2, Semester 1';
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
   test('a tap opens the sheet in the editor', async () => {

@@ -46,14 +46,14 @@ export const SheetRow = memo(function SheetRow({
 
   const title = formatSheetTitle(sheet.title);
   const problem = preview && preview.status !== 'ok' && t(`status.${preview.status}`);
+  // Many lessons share a title, such as 语文园地 and 古诗三首.
+  const lesson = preview?.status === 'unreadable' ? null : preview?.lesson;
+  const volumeText = lesson && formatVolume(lesson);
   const details = [
-    t(`sheet:sourceType.${sheet.sourceType}`),
+    lesson ? formatLessonNumber(lesson) : t(`sheet:sourceType.${sheet.sourceType}`),
     preview?.status === 'ok' && t('common:pageCount', { count: preview.pageCount }),
     formatDay(toCalendarDay(sheet.updatedAt), today),
   ].filter((detail) => detail !== false);
-  // Many lessons share a title, such as 语文园地 and 古诗三首.
-  const lesson = preview?.status === 'unreadable' ? null : preview?.lesson;
-  const lessonText = lesson && `${formatVolume(lesson)} · ${formatLessonNumber(lesson)}`;
   const isSelected = selectionOrder !== undefined;
   const orderText = isSelected && t('selection.order', { order: selectionOrder });
 
@@ -71,7 +71,7 @@ export const SheetRow = memo(function SheetRow({
           <Touchable
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelecting ? isSelected : undefined}
-            label={[title, details.join(' · '), lessonText, problem, orderText]
+            label={[title, details.join(' · '), volumeText, problem, orderText]
               .filter(Boolean)
               .join(', ')}
             onPress={() => !isSwiping && handlePress()}
@@ -83,9 +83,9 @@ export const SheetRow = memo(function SheetRow({
               <Text isBold numberOfLines={2}>
                 {title}
               </Text>
-              {lessonText && (
+              {volumeText && (
                 <Text size="caption" tone="textMuted">
-                  {lessonText}
+                  {volumeText}
                 </Text>
               )}
               {/* Separate texts wrap between the details, and never inside a Chinese date. */}
