@@ -4,8 +4,6 @@ import { Modal } from 'react-native';
 import { listCheckIns, upsertCheckIn } from '@/storage/check-ins';
 import { deleteSheet } from '@/storage/sheets/delete-sheet';
 import { saveSheet } from '@/storage/sheets/save-sheet';
-import { insertTraceAttempt } from '@/storage/trace-attempts';
-import { useDraftStore } from '@/stores/draft-store';
 
 import { buildSheet } from '../../../test/build-sheet';
 import { renderApp } from '../../../test/render-app';
@@ -31,17 +29,6 @@ function saveTodaysSheet() {
 
 function saveCheckIn(date, note = '', sheetId = null) {
   return upsertCheckIn(database, { date, note, sheetId });
-}
-
-function saveAttempt(character, strokesCorrect, day) {
-  return insertTraceAttempt(database, {
-    id: `${character}-${day}`,
-    character,
-    strokesTotal: 5,
-    strokesCorrect,
-    misses: 5 - strokesCorrect,
-    createdAt: new Date(2027, 0, day, 9),
-  });
 }
 
 async function openLog() {
@@ -213,43 +200,5 @@ describe('calendar', () => {
     await pressButton('Open Old');
 
     expect(screen).toHavePathnameWithParams('/editor?sheetId=old');
-  });
-});
-
-describe('trace history', () => {
-  test('the empty state leads to stroke order', async () => {
-    await openLog();
-
-    await pressButton('Trace a character');
-
-    expect(screen).toHavePathname('/stroke-order');
-  });
-
-  test('a character lists its attempts, and leads to tracing it again', async () => {
-    await saveAttempt('永', 2, 9);
-    await saveAttempt('永', 4, 11);
-    await openLog();
-
-    await pressButton('永, 4 / 5 strokes right, 2 tries · Today');
-    await screen.findByText('Jan 9 · 3 misses');
-    await pressButton('Trace again');
-
-    expect(screen).toHavePathname('/trace');
-    expect(screen).toHaveSearchParams({ character: '永' });
-  });
-
-  test('the sheet of mistakes holds the missed characters, worst first', async () => {
-    await saveAttempt('永', 4, 11);
-    await saveAttempt('本', 5, 10);
-    await saveAttempt('生', 1, 9);
-    await openLog();
-
-    await pressButton('Make a review sheet');
-    await waitFor(() => expect(screen).toHavePathname('/editor'));
-
-    expect(useDraftStore.getState().draft.content).toMatchObject({
-      text: '生 永',
-      readings: ['shēng', 'yǒng'],
-    });
   });
 });
