@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const VARIANTS = {
   info: { role: 'status', icon: Info, tone: 'textMuted', backgroundClass: 'bg-surfaceMuted' },
@@ -20,6 +21,7 @@ interface NoticeProps {
 
 export function Notice({ message, variant = 'info', action }: NoticeProps): ReactElement {
   const { role, icon, tone, backgroundClass } = VARIANTS[variant];
+  useAnnouncement(variant === 'error' ? message : undefined);
   return (
     <View className={`flex-row items-center gap-2 rounded-xl px-3 ${backgroundClass}`}>
       <Icon icon={icon} tone={tone} size={16} />

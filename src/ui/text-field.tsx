@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, Text } from './text';
+import { useAnnouncement } from './use-announcement';
 import { useColors } from './use-colors';
 
 interface TextFieldProps extends TextInputProps {
@@ -20,6 +21,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  useAnnouncement(error);
   const borderClass = error ? 'border-accent' : 'border-border focus:border-controlBorder';
   return (
     <View className={`gap-1.5 ${className}`}>

@@ -14,6 +14,7 @@ import type { MissReason } from '@/strokes/get-miss-reason';
 import { isHintVisible, type TraceSession } from '@/strokes/trace-session';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 const MISS_ICONS: Record<MissReason, LucideIcon> = {
   reversed: ArrowRightLeft,
@@ -62,6 +63,7 @@ function useFeedback({ session, isWatching }: TraceFeedbackProps): Feedback {
 /** Says what to do next, or why the last stroke missed. */
 export function TraceFeedback(props: TraceFeedbackProps): ReactElement {
   const { icon, tone, message, advice } = useFeedback(props);
+  useAnnouncement(message);
   return (
     <View
       role="status"
