@@ -27,7 +27,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first route test of a worker also transforms the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -1,6 +1,9 @@
 import { getButton, startClock } from './support/app';
 import { expect, test } from './support/test';
 
+/** Longer than the time for which a new dialog ignores a tap outside it. */
+const DOUBLE_TAP_DELAY_MS = 800;
+
 test.beforeEach(async ({ page }) => {
   await startClock(page);
 });
@@ -28,6 +31,7 @@ test('a tap outside the dialog keeps a typed note', async ({ page }) => {
   await page.goto('/practice-log');
   await getButton(page, 'Check in today').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Neat');
+  await page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
 
   await page.touchscreen.tap(5, 5);
 

@@ -5,6 +5,7 @@ async function openHomeAfterUnit(page, t, unitSearch) {
   await page.goto(`/textbook/unit?${unitSearch}`);
   await receiveDownload(page, () => getButton(page, t('textbook:unit.exportPdf')).click());
   await getButton(page, t('back')).click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
 }
 
 export default {

@@ -1,4 +1,4 @@
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 
 import { system } from './system';
@@ -6,7 +6,6 @@ import { system } from './system';
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
-  selectionAsync: jest.fn(async () => undefined),
 }));
 
 test.each(['success', 'error'])('the %s event plays the notification of that type', (event) => {
@@ -18,9 +17,9 @@ test.each(['success', 'error'])('the %s event plays the notification of that typ
 test('a device without haptics causes no unhandled rejection', () => {
   const rejection = Promise.reject(new Error('Haptics are unavailable'));
   const catchRejection = jest.spyOn(rejection, 'catch');
-  jest.mocked(selectionAsync).mockReturnValueOnce(rejection);
+  jest.mocked(notificationAsync).mockReturnValueOnce(rejection);
 
-  system.playHaptic('selection');
+  system.playHaptic('success');
 
   expect(catchRejection).toHaveBeenCalledTimes(1);
 });

@@ -42,7 +42,7 @@ test('a failed migration keeps the stored data, and a retry opens Home', async (
   await screen.findByText('Could not open your data');
   await connection.executeQuery('alter table sheets rename to earlier_sheets', []);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   expect(await connection.executeQuery('select * from earlier_sheets', [])).toEqual([['静夜思']]);
