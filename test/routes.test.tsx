@@ -3,11 +3,10 @@ import { readdirSync } from 'node:fs';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { getWarnings } from 'react-native-css-interop/test';
 
-import { saveSheet } from '@/storage/sheets/save-sheet';
-
 import { buildSheet } from './build-sheet';
 import { registerNativeStyles } from './register-native-styles';
 import { renderApp } from './render-app';
+import { saveSheet } from './save-sheet';
 import { advanceTime } from './screens/actions';
 import { setUpApp } from './screens/set-up-app';
 

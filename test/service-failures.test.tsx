@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
-import { saveSheet } from '@/storage/sheets/save-sheet';
 import { insertTraceAttempt } from '@/storage/trace-attempts';
 
 import { buildSheet } from './build-sheet';
 import { renderApp } from './render-app';
+import { saveSheet } from './save-sheet';
 import { pressButton } from './screens/actions';
 import { failContentReads, setUpApp } from './screens/set-up-app';
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
-import { saveSheet } from '@/storage/sheets/save-sheet';
 
 import { buildSheet } from '../../test/build-sheet';
 import { renderApp } from '../../test/render-app';
+import { saveSheet } from '../../test/save-sheet';
 import { getButton, pressButton, pressControl } from '../../test/screens/actions';
 import { setUpApp } from '../../test/screens/set-up-app';
 

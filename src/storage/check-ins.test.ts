@@ -1,6 +1,6 @@
 import { getCheckIn, getStreak, listCheckIns, upsertCheckIn } from './check-ins';
-import { saveSheet } from './sheets/save-sheet';
 import { buildSheet } from '../../test/build-sheet';
+import { saveSheet } from '../../test/save-sheet';
 import { createTestUserDatabase } from '../../test/user-database';
 
 const CHECK_IN = { date: '2027-01-11', note: '', sheetId: null };

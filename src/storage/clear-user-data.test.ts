@@ -2,10 +2,10 @@ import { upsertCheckIn } from './check-ins';
 import { clearUserData } from './clear-user-data';
 import { getSettings, updateSettings } from './settings';
 import { deleteSheet } from './sheets/delete-sheet';
-import { saveSheet } from './sheets/save-sheet';
 import { insertTraceAttempt } from './trace-attempts';
 import { openUserDatabase } from './user-database';
 import { buildHanContent, buildSheet } from '../../test/build-sheet';
+import { saveSheet } from '../../test/save-sheet';
 import { createTestConnection } from '../../test/user-database';
 
 const NOW = new Date('2027-01-11T12:00Z');

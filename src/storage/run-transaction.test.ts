@@ -4,10 +4,11 @@ import { upsertCheckIn } from './check-ins';
 import { clearUserData } from './clear-user-data';
 import { addRecentCharacter } from './settings';
 import { deleteSheet, restoreSheet } from './sheets/delete-sheet';
-import { duplicateSheet, saveSheet, saveSheets } from './sheets/save-sheet';
+import { duplicateSheet, saveSheets } from './sheets/save-sheet';
 import { insertTraceAttempt } from './trace-attempts';
 import { openUserDatabase } from './user-database';
 import { buildSheet } from '../../test/build-sheet';
+import { saveSheet } from '../../test/save-sheet';
 import { createTestConnection } from '../../test/user-database';
 
 const NOW = new Date('2027-01-11T12:00Z');

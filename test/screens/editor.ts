@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSheet } from '@/storage/sheets/get-sheet';
-import { saveSheet } from '@/storage/sheets/save-sheet';
 import { useDraftStore } from '@/stores/draft-store';
 
 import { buildSheet } from '../build-sheet';
 import { renderApp } from '../render-app';
+import { saveSheet } from '../save-sheet';
 import { fireLayout } from './actions';
 import { setUpApp } from './set-up-app';
 

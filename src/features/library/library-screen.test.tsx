@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getCheckIn, upsertCheckIn } from '@/storage/check-ins';
-import { saveSheet, saveSheets } from '@/storage/sheets/save-sheet';
-
+import { saveSheets } from '@/storage/sheets/save-sheet';
 import { buildSheet } from '../../../test/build-sheet';
+import { saveSheet } from '../../../test/save-sheet';
+
 import { advanceTime, pressButton, pressControl } from '../../../test/screens/actions';
 import {
   corruptPoemContent,

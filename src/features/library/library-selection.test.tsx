@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
-import { saveSheet, saveSheets } from '@/storage/sheets/save-sheet';
+import { saveSheets } from '@/storage/sheets/save-sheet';
 
 import { buildHanContent, buildSheet } from '../../../test/build-sheet';
 import { readPdf } from '../../../test/read-pdf';
+import { saveSheet } from '../../../test/save-sheet';
 import { getButton, pressButton, pressControl } from '../../../test/screens/actions';
 import {
   corruptPoemContent,

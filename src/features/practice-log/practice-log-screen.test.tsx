@@ -3,10 +3,10 @@ import { Modal } from 'react-native';
 
 import { listCheckIns, upsertCheckIn } from '@/storage/check-ins';
 import { deleteSheet } from '@/storage/sheets/delete-sheet';
-import { saveSheet } from '@/storage/sheets/save-sheet';
 
 import { buildSheet } from '../../../test/build-sheet';
 import { renderApp } from '../../../test/render-app';
+import { saveSheet } from '../../../test/save-sheet';
 import {
   advanceTime,
   findButton,

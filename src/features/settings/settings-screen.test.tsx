@@ -3,7 +3,6 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getSettings } from '@/storage/settings';
 import { listSheetSummaries } from '@/storage/sheets/list-sheet-summaries';
-import { saveSheet } from '@/storage/sheets/save-sheet';
 import { useAddedCharactersStore } from '@/stores/added-characters-store';
 import { useAlphanumericStore } from '@/stores/alphanumeric-store';
 import { useDraftStore } from '@/stores/draft-store';
@@ -13,6 +12,7 @@ import { showToast } from '@/ui/toast-store';
 
 import { buildSheet } from '../../../test/build-sheet';
 import { renderApp } from '../../../test/render-app';
+import { saveSheet } from '../../../test/save-sheet';
 import { findButton, pressButton, pressControl } from '../../../test/screens/actions';
 import { setUpApp } from '../../../test/screens/set-up-app';
 

@@ -5,7 +5,8 @@ import { openUserDatabase } from '../user-database';
 import { deleteSheet, restoreSheet } from './delete-sheet';
 import { getSheet } from './get-sheet';
 import { listSheetSummaries } from './list-sheet-summaries';
-import { saveSheet, saveSheets } from './save-sheet';
+import { saveSheets } from './save-sheet';
+import { saveSheet } from '../../../test/save-sheet';
 
 const NOW = new Date('2027-01-11T12:00Z');
 const DAY = '2027-01-11';

@@ -2,7 +2,7 @@ import { buildHanContent, buildSheet } from '../../../test/build-sheet';
 import { createTestUserDatabase } from '../../../test/user-database';
 import { getSettings, updateSettings } from '../settings';
 import { listSheetSummaries } from './list-sheet-summaries';
-import { saveSheet } from './save-sheet';
+import { saveSheet } from '../../../test/save-sheet';
 
 const EARLIER = new Date('2027-01-10T12:00Z');
 const LATER = new Date('2027-01-11T12:00Z');

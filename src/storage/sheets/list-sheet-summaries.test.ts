@@ -1,6 +1,7 @@
 import { listSheetSummaries } from './list-sheet-summaries';
-import { saveSheet, saveSheets } from './save-sheet';
+import { saveSheets } from './save-sheet';
 import { buildHanContent, buildSheet } from '../../../test/build-sheet';
+import { saveSheet } from '../../../test/save-sheet';
 import { createTestUserDatabase } from '../../../test/user-database';
 
 const EARLIER = new Date('2027-01-10T12:00Z');

@@ -4,7 +4,8 @@ import { getCheckIn, upsertCheckIn } from '../check-ins';
 import { getSettings } from '../settings';
 import { getSheet } from './get-sheet';
 import { listSheetSummaries } from './list-sheet-summaries';
-import { duplicateSheet, saveSheet, saveSheets } from './save-sheet';
+import { duplicateSheet, saveSheets } from './save-sheet';
+import { saveSheet } from '../../../test/save-sheet';
 
 const EARLIER = new Date('2027-01-10T12:00Z');
 const LATER = new Date('2027-01-11T12:00Z');

@@ -16,14 +16,10 @@ export interface SheetTableRows {
   sheetRow: typeof sheets.$inferInsert;
 }
 
-/** Inserts `draft`, or replaces the sheet with its id and keeps that sheet's `createdAt`. */
-export function saveSheet(database: UserDatabase, draft: SheetDraft, now: Date): Promise<void> {
-  return saveSheets(database, [draft], now);
-}
-
 /**
- * Saves all of `drafts` or none. Listings show them in the given order. The last new textbook sheet
- * sets `lastLessonId`. A new draft that is identical to a stored sheet saves that sheet again.
+ * Saves all of `drafts` or none. A draft replaces the sheet with its id, or else an identical sheet,
+ * and keeps that sheet's `createdAt`. Listings show the drafts in the given order. The last new
+ * textbook sheet sets `lastLessonId`.
  */
 export function saveSheets(
   database: UserDatabase,
