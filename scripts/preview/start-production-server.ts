@@ -1,10 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 
 import { memoize } from 'es-toolkit';
 
-/** A production bundle holds no CSS, so the style sheet is loaded as a bundle of its own. */
-const STYLE_SCRIPT = '<script src="/src/ui/global.css.bundle?platform=web&dev=true"></script>';
+import { PROJECT_DIRECTORY } from '../content/content-paths';
+
 const CACHE_CONTROL = 'max-age=3600';
 
 interface CachedResponse {
@@ -13,10 +14,19 @@ interface CachedResponse {
   body: Buffer | string;
 }
 
+/** A production bundle holds no CSS, so the page gets the style sheet from Tailwind's CLI. */
+const compileStyleSheet = memoize((): string =>
+  execFileSync(
+    process.execPath,
+    [require.resolve('tailwindcss/lib/cli.js'), '--input', 'src/ui/global.css'],
+    { cwd: PROJECT_DIRECTORY, encoding: 'utf8', stdio: 'pipe' },
+  ),
+);
+
 function toProductionHtml(html: string): string {
   return html
     .replace('dev=true', 'dev=false&minify=true')
-    .replace('</head>', `${STYLE_SCRIPT}</head>`);
+    .replace('</head>', `<style>${compileStyleSheet()}</style></head>`);
 }
 
 async function fetchResponse(url: string): Promise<CachedResponse> {
