@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { ThumbnailFrame } from '@/components/thumbnail-frame';
 import { loadThumbnail } from '@/content/sheet-pages';
 import { useContentQuery } from '@/queries/use-content-query';
-import { ThumbnailView } from '@/render/thumbnail-view';
 import type { SheetDefinition } from '@/sheet/sheet';
 
 const THUMBNAIL_WIDTH = 96;
@@ -20,13 +19,5 @@ export function LessonThumbnail({ lessonId, sheet }: LessonThumbnailProps): Reac
     (database) => loadThumbnail(database, sheet),
     { keepsPreviousData: true, showsErrorToast: true },
   );
-  return (
-    <View
-      aria-hidden
-      className="overflow-hidden rounded-[10px] border border-border bg-surfaceMuted"
-      style={{ width: THUMBNAIL_WIDTH, height: (THUMBNAIL_WIDTH * 3) / 4 }}
-    >
-      {thumbnail && <ThumbnailView thumbnail={thumbnail} width={THUMBNAIL_WIDTH} />}
-    </View>
-  );
+  return <ThumbnailFrame thumbnail={thumbnail} width={THUMBNAIL_WIDTH} />;
 }
